@@ -1,0 +1,38 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {Dimensions} from 'react-native';
+
+import {createBroadcast} from '../live/createBroadcast';
+import {useServices} from './useServices';
+
+function getOrientation() {
+  const {width, height} = Dimensions.get('window');
+  return width > height ? 'landscape' : 'portrait';
+}
+
+/**
+ * Returns the broadcast of one Live screen, or null until it exists. A new `profile` object with
+ * the same id keeps the running broadcast: pass changed endpoints to `broadcast.setEndpoints`.
+ */
+export function useBroadcast(profile, {initialPosition} = {}) {
+  const services = useServices();
+  const [broadcast, setBroadcast] = useState(null);
+  const profileId = profile?.id;
+
+  const openBroadcast = useEffectEvent(() =>
+    createBroadcast({services, profile, getOrientation, initialPosition}),
+  );
+
+  useEffect(() => {
+    if (!profileId) {
+      return undefined;
+    }
+    const openedBroadcast = openBroadcast();
+    setBroadcast(openedBroadcast);
+    return () => {
+      openedBroadcast.release();
+      setBroadcast(null);
+    };
+  }, [profileId]);
+
+  return broadcast;
+}

@@ -1,0 +1,190 @@
+import {isPassphraseMissing} from '../streaming/connection/socketOptions';
+import {createOutboundStream} from '../streaming/createOutboundStream';
+import {createStore} from '../utils/createStore';
+import {createUuid} from '../utils/createUuid';
+import {bindConnectionAlert} from './bindConnectionAlert';
+import {bindRunResources} from './bindRunResources';
+import {BroadcastError} from './BroadcastError';
+import {DEFAULT_CAMERA_STATE} from './cameraState';
+import {createCapture} from './createCapture';
+import {createMediaAccess} from './createMediaAccess';
+import {createMicrophone} from './createMicrophone';
+import {createReturnFeed} from './createReturnFeed';
+import {isRunActive} from './runState';
+import {bindValue, combineCleanups} from './storeBindings';
+import {validateSetting} from './validateSetting';
+
+function createBroadcastStore(profile, position) {
+  return createStore({
+    runId: null,
+    requestedVideo: profile.video,
+    effectiveVideo: profile.video,
+    fallbackApplied: [],
+    latencyMs: profile.outbound.latencyMs,
+    camera: {...DEFAULT_CAMERA_STATE, position},
+    capabilities: null,
+    isReady: false,
+    hasCameraFailed: false,
+    isInPhoneCall: false,
+    isReturnMuted: false,
+  });
+}
+
+/**
+ * Returns everything that one Live screen runs: camera, microphone, outbound stream and, in Duplex,
+ * the return feed. `profile` includes its passphrases. `getOrientation` is read at each start.
+ */
+export function createBroadcast({
+  services,
+  profile,
+  getOrientation,
+  initialPosition = DEFAULT_CAMERA_STATE.position,
+}) {
+  const {appState, engine, haptics, network} = services;
+  const isDuplex = profile.mode === 'duplex';
+  let endpoints = {outbound: profile.outbound, inbound: profile.inbound};
+  let queueTail = Promise.resolve();
+  let stopCount = 0;
+  let isReleased = false;
+
+  const store = createBroadcastStore(profile, initialPosition);
+  const sender = engine.createSender({
+    onCodecFailure: () => outbound.fail('ENCODER_FAILED'),
+    onAudioInterruption: isInterrupted => microphone.setInterrupted(isInterrupted),
+  });
+  const outbound = createOutboundStream({engine, network, sender});
+  const {runStore} = outbound;
+  const mediaAccess = createMediaAccess(services);
+  const microphone = createMicrophone({services, sender, store, runStore, mediaAccess, isDuplex});
+  const capture = createCapture({services, sender, outbound, store});
+  const returnFeed = isDuplex ? createReturnFeed({services, store}) : null;
+
+  function enqueue(task) {
+    const result = queueTail.then(task);
+    queueTail = result.catch(() => {});
+    return result;
+  }
+
+  function isCameraAllowed() {
+    return mediaAccess.isGranted() && appState.getSnapshot().isForeground;
+  }
+
+  /** Starts or stops the camera to match the app's state. Also retries a camera that failed. */
+  function syncCamera() {
+    return enqueue(() => {
+      if (isReleased) {
+        return undefined;
+      }
+      return isCameraAllowed() ? capture.startCamera() : capture.stopCamera();
+    });
+  }
+
+  function start() {
+    const initialStopCount = stopCount;
+    return enqueue(() => {
+      if (stopCount !== initialStopCount) {
+        throw new BroadcastError('START_CANCELLED', 'stop() was called before the queued start');
+      }
+      if (!isRunActive(runStore.getSnapshot())) {
+        startRun();
+      }
+    });
+  }
+
+  function startRun() {
+    capture.assertReady();
+    const {effectiveVideo, latencyMs} = store.getSnapshot();
+    const endpoint = {...endpoints.outbound, latencyMs};
+    if (isPassphraseMissing(endpoint)) {
+      throw new BroadcastError('PASSPHRASE_MISSING', 'The outbound endpoint has no passphrase');
+    }
+    store.update({runId: createUuid(services.getRandomBytes)});
+    outbound.start({
+      endpoint,
+      video: effectiveVideo,
+      audio: profile.audio,
+      orientation: getOrientation(),
+    });
+    startReturnFeed();
+  }
+
+  function stop() {
+    stopCount += 1;
+    outbound.stop();
+  }
+
+  function startReturnFeed() {
+    returnFeed?.ensureStarted(endpoints.inbound);
+  }
+
+  function setEndpoints(nextEndpoints) {
+    endpoints = nextEndpoints;
+    if (!isReleased && returnFeed?.inbound.runStore.getSnapshot().state === 'idle') {
+      startReturnFeed();
+    }
+  }
+
+  async function setLatencyMs(latencyMs) {
+    await outbound.setLatencyMs(latencyMs);
+    store.update({latencyMs});
+  }
+
+  async function applySetting(field, value) {
+    validateSetting(field, value);
+    switch (field) {
+      case 'micMuted':
+        // Synchronous, so that muting never waits for a slow camera.
+        return microphone.setMuted(value);
+      case 'latencyMs':
+        return enqueue(() => setLatencyMs(value));
+      case 'position':
+        return enqueue(() => capture.switchCamera(value));
+      case 'codec':
+      case 'resolution':
+      case 'fps':
+      case 'bitrateKbps':
+        return enqueue(() => capture.setVideoField(field, value));
+      default:
+        return enqueue(() => capture.setControlField(field, value));
+    }
+  }
+
+  const unbind = combineCleanups([
+    bindValue([mediaAccess.store, appState], isCameraAllowed, syncCamera),
+    bindValue(
+      [store, appState],
+      () => !store.getSnapshot().isReady || !appState.getSnapshot().isForeground,
+      isEnabled => sender.setBlackVideo(isEnabled),
+    ),
+    bindRunResources({services, runStore, usesMicrophone: true}),
+    bindConnectionAlert({haptics, runStore}),
+  ]);
+  startReturnFeed();
+
+  function release() {
+    isReleased = true;
+    stop();
+    unbind();
+    mediaAccess.release();
+    microphone.release();
+    returnFeed?.release();
+    enqueue(capture.release);
+  }
+
+  return {
+    store,
+    outbound,
+    inbound: returnFeed?.inbound ?? null,
+    mediaAccess,
+    cameraSession: capture.session,
+    start,
+    stop,
+    setEndpoints,
+    applySetting,
+    getAudioLevels: () => sender.getAudioLevels(),
+    retryCamera: syncCamera,
+    retryReturnFeed: startReturnFeed,
+    setReturnMuted: isMuted => returnFeed.setMuted(isMuted),
+    release,
+  };
+}
