@@ -1,4 +1,4 @@
-import {createLinkDirection} from '../../dev/linkEmulator/createLinkDirection';
+import {createLinkDirection} from '../../../dev/linkEmulator/createLinkDirection';
 
 /** With IP and UDP headers it is 8000 bits: 8 ms at 1000 kbps. */
 const PAYLOAD_BYTES = 972;

@@ -1,8 +1,8 @@
 import {createSocket} from 'node:dgram';
 import {once} from 'node:events';
 
-import {getTraceSegment} from '../../dev/linkEmulator/getTraceSegment';
-import {startLinkEmulator} from '../../dev/linkEmulator/startLinkEmulator';
+import {getTraceSegment} from '../../../dev/linkEmulator/getTraceSegment';
+import {startLinkEmulator} from '../../../dev/linkEmulator/startLinkEmulator';
 
 const resources = [];
 
