@@ -73,3 +73,8 @@ export function createInboundFixture() {
   const stream = createInboundStream({engine, network});
   return {...buildFixture({engine, network, stream}), media: stream.receiver};
 }
+
+export const FIXTURES_BY_DIRECTION = [
+  ['sender', createOutboundFixture],
+  ['receiver', createInboundFixture],
+];
