@@ -4,6 +4,7 @@ export const KEY_LENGTHS = [16, 24, 32];
 export const CODECS = ['h264', 'hevc'];
 export const RESOLUTIONS = ['480p', '720p', '1080p'];
 export const FRAME_RATES = [15, 25, 30, 50, 60];
+export const KEYFRAME_INTERVALS_SEC = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 export const SAMPLE_RATES = [44100, 48000];
 export const AUDIO_BITRATES_KBPS = [96, 128, 192, 256];
 
@@ -28,7 +29,6 @@ export const PASSPHRASE_BYTES_RANGE = {min: 10, max: 79};
 export const PORT_RANGE = {min: 1, max: 65535};
 export const LATENCY_MS_RANGE = {min: 20, max: 8000};
 export const BITRATE_KBPS_RANGE = {min: 300, max: 20000};
-export const KEYFRAME_SEC_RANGE = {min: 1, max: 10};
 
 export const DEFAULT_LATENCY_MS = 120;
 export const DEFAULT_KEY_LENGTH = 16;

@@ -1,0 +1,45 @@
+const sharedColors = {
+  accent: '#d93a63',
+  accentSurface: 'rgba(217,58,99,0.14)',
+  gradientStart: '#ee297b',
+  gradientEnd: '#b701ff',
+  live: '#e0202f',
+  danger: '#c62828',
+  warningFill: '#facc15',
+  onFill: '#ffffff',
+  onWarningFill: '#1a1a1a',
+  overlay: 'rgba(20,18,18,0.72)',
+  video: '#000000',
+};
+
+export const darkColors = {
+  ...sharedColors,
+  background: '#0f0f0f',
+  card: '#212121',
+  border: '#353535',
+  input: '#272727',
+  secondaryButton: '#323232',
+  track: '#555558',
+  text: '#ffffff',
+  secondaryText: '#a1a1a6',
+  accentText: '#ff6b8e',
+  success: '#4cd27a',
+  warning: '#facc15',
+  error: '#ff6b6b',
+};
+
+export const lightColors = {
+  ...sharedColors,
+  background: '#f0f4f8',
+  card: '#ffffff',
+  border: '#e2e5ea',
+  input: '#f7f7f7',
+  secondaryButton: '#e9ecef',
+  track: '#c3c8d0',
+  text: '#1a1a1a',
+  secondaryText: '#63676f',
+  accentText: '#c22a53',
+  success: '#1b7f3b',
+  warning: '#8a6100',
+  error: '#c62828',
+};

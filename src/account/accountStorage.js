@@ -1,0 +1,36 @@
+import {getOwnerKey} from '../utils/ownerKeys';
+import {parseVersionedJson, stringifyVersionedJson} from '../utils/versionedJson';
+
+const ACCOUNT_KEY = 'account';
+
+const getTokenKey = user => getOwnerKey(user.id, 'token');
+
+/** Returns `{serverUrl, user, token}`, or null on a new installation. */
+export async function readAccount({storage, secretStore}) {
+  const account = parseVersionedJson(await storage.getItem(ACCOUNT_KEY));
+  if (!account) {
+    return null;
+  }
+  const token = account.user && (await secretStore.getSecret(getTokenKey(account.user)));
+  return {serverUrl: account.serverUrl, user: token ? account.user : null, token};
+}
+
+/** The user and the server share one record, so a token is never paired with another server. */
+export async function writeAccount({storage, secretStore}, {serverUrl, user, token}) {
+  if (user) {
+    await secretStore.setSecret(getTokenKey(user), token);
+  }
+  await storage.setItem(ACCOUNT_KEY, stringifyVersionedJson({serverUrl, user}));
+}
+
+export function deleteToken({secretStore}, user) {
+  return secretStore.deleteSecret(getTokenKey(user));
+}
+
+/** Removes the user's profiles, settings, session data and secrets from the phone. */
+export async function deleteUserData({storage, secretStore}, user) {
+  const isUserKey = key => key.startsWith(getOwnerKey(user.id, ''));
+  const secretKeys = (await secretStore.listKeys()).filter(isUserKey);
+  await Promise.all(secretKeys.map(key => secretStore.deleteSecret(key)));
+  await storage.removeMany((await storage.getAllKeys()).filter(isUserKey));
+}

@@ -1,0 +1,9 @@
+import {useContext} from 'react';
+import {DeviceSettingsContext} from '../context/ThemeContext';
+import {useStore} from './useStore';
+
+/** Returns the stored `theme` (system, light or dark) and `setTheme`, which rejects on failure. */
+export function useThemeSetting() {
+  const {store, update} = useContext(DeviceSettingsContext);
+  return {theme: useStore(store).values.theme, setTheme: theme => update({theme})};
+}
