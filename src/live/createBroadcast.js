@@ -1,10 +1,10 @@
 import {isPassphraseMissing} from '../streaming/connection/socketOptions';
 import {createOutboundStream} from '../streaming/createOutboundStream';
+import {CodedError} from '../utils/CodedError';
 import {createStore} from '../utils/createStore';
 import {createUuid} from '../utils/createUuid';
 import {bindConnectionAlert} from './bindConnectionAlert';
 import {bindRunResources} from './bindRunResources';
-import {BroadcastError} from './BroadcastError';
 import {DEFAULT_CAMERA_STATE} from './cameraState';
 import {createCapture} from './createCapture';
 import {createMediaAccess} from './createMediaAccess';
@@ -83,7 +83,7 @@ export function createBroadcast({
     const initialStopCount = stopCount;
     return enqueue(() => {
       if (stopCount !== initialStopCount) {
-        throw new BroadcastError('START_CANCELLED', 'stop() was called before the queued start');
+        throw new CodedError('START_CANCELLED', 'stop() was called before the queued start');
       }
       if (!isRunActive(runStore.getSnapshot())) {
         startRun();
@@ -96,7 +96,7 @@ export function createBroadcast({
     const {effectiveVideo, latencyMs} = store.getSnapshot();
     const endpoint = {...endpoints.outbound, latencyMs};
     if (isPassphraseMissing(endpoint)) {
-      throw new BroadcastError('PASSPHRASE_MISSING', 'The outbound endpoint has no passphrase');
+      throw new CodedError('PASSPHRASE_MISSING', 'The outbound endpoint has no passphrase');
     }
     store.update({runId: createUuid(services.getRandomBytes)});
     outbound.start({

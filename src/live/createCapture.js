@@ -1,5 +1,5 @@
 import {resolveVideoConfig} from '../streaming/resolveVideoConfig';
-import {BroadcastError} from './BroadcastError';
+import {CodedError} from '../utils/CodedError';
 import {getCameraControl, restoreCameraControls} from './cameraControls';
 import {CAMERA_POSITIONS, getControlChanges, getSwitchChanges} from './cameraState';
 
@@ -11,7 +11,7 @@ const UNSUPPORTED_VIDEO_CODES = {
 };
 
 function throwCameraError(cause) {
-  throw new BroadcastError('CAMERA_FAILED', cause.message);
+  throw new CodedError('CAMERA_FAILED', cause.message);
 }
 
 /**
@@ -108,27 +108,27 @@ export function createCapture({services, sender, outbound, store}) {
   async function setVideoField(field, value) {
     const {camera, capabilities, requestedVideo} = store.getSnapshot();
     if (!capabilities) {
-      throw new BroadcastError('CAMERA_NOT_READY', `${field} requires the camera's capabilities`);
+      throw new CodedError('CAMERA_NOT_READY', `${field} requires the camera's capabilities`);
     }
     const format = resolveFormat(camera.position, {...requestedVideo, [field]: value});
     const {resolution, fps} = format.effectiveVideo;
     const hasCameraFormat = capabilities.frameRatesByResolution[resolution].includes(fps);
     if (format.effectiveVideo[field] !== value || !hasCameraFormat) {
-      throw new BroadcastError(UNSUPPORTED_VIDEO_CODES[field], `${field} ${value} is unsupported`);
+      throw new CodedError(UNSUPPORTED_VIDEO_CODES[field], `${field} ${value} is unsupported`);
     }
     await changeFormat(format);
   }
 
   function assertReady() {
     if (!store.getSnapshot().isReady) {
-      throw new BroadcastError('CAMERA_NOT_READY', 'The camera session is not running');
+      throw new CodedError('CAMERA_NOT_READY', 'The camera session is not running');
     }
   }
 
   async function switchCamera(position) {
     assertReady();
     if (!capabilitiesByPosition[position]) {
-      throw new BroadcastError('UNSUPPORTED_CAMERA', `position ${position} has no camera`);
+      throw new CodedError('UNSUPPORTED_CAMERA', `position ${position} has no camera`);
     }
     const {camera, requestedVideo} = store.getSnapshot();
     if (position !== camera.position) {
@@ -143,7 +143,7 @@ export function createCapture({services, sender, outbound, store}) {
     const changes = getControlChanges(field, value);
     if (!control.isSupported(mergeCamera(changes), store.getSnapshot().capabilities)) {
       const message = `${field} ${JSON.stringify(value)} is unsupported`;
-      throw new BroadcastError(control.unsupportedCode, message);
+      throw new CodedError(control.unsupportedCode, message);
     }
     await control.apply(session, mergeCamera(changes)).catch(throwCameraError);
     store.update({camera: mergeCamera(changes)});

@@ -1,4 +1,4 @@
-import {BroadcastError} from './BroadcastError';
+import {CodedError} from '../utils/CodedError';
 import {isRunActive} from './runState';
 import {bindValue, combineCleanups} from './storeBindings';
 
@@ -16,7 +16,7 @@ export function createMicrophone({services, sender, store, runStore, mediaAccess
   function setMuted(isMuted) {
     const {isInPhoneCall} = store.getSnapshot();
     if (isInPhoneCall && !isMuted) {
-      throw new BroadcastError('IN_PHONE_CALL', 'micMuted must stay true during a phone call');
+      throw new CodedError('IN_PHONE_CALL', 'micMuted must stay true during a phone call');
     }
     isMuteRequested = isMuted;
     applyMute(isInPhoneCall);

@@ -30,13 +30,5 @@ export function createPlayback(services) {
     unbindResources();
   }
 
-  return {
-    store,
-    inbound,
-    play,
-    stop,
-    setMuted,
-    getAudioLevels: () => receiver.getAudioLevels(),
-    release,
-  };
+  return {store, inbound, play, stop, setMuted, release};
 }

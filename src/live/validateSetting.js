@@ -7,7 +7,7 @@ import {
   LATENCY_MS_RANGE,
   RESOLUTIONS,
 } from '../profiles/profileOptions';
-import {BroadcastError} from './BroadcastError';
+import {CodedError} from '../utils/CodedError';
 import {
   CAMERA_POSITIONS,
   EXPOSURE_BIAS_RANGE,
@@ -40,13 +40,10 @@ const SETTING_SCHEMAS = new Map([
 export function validateSetting(field, value) {
   const schema = SETTING_SCHEMAS.get(field);
   if (!schema) {
-    throw new BroadcastError('UNKNOWN_SETTING', `field must name a setting, received ${field}`);
+    throw new CodedError('UNKNOWN_SETTING', `field must name a setting, received ${field}`);
   }
   const {error} = schema.label(field).validate(value, {convert: false, presence: 'required'});
   if (error) {
-    throw new BroadcastError(
-      'INVALID_VALUE',
-      `${error.message}, received ${JSON.stringify(value)}`,
-    );
+    throw new CodedError('INVALID_VALUE', `${error.message}, received ${JSON.stringify(value)}`);
   }
 }

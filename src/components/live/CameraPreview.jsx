@@ -1,0 +1,76 @@
+import {useRef} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  useLongPressGesture,
+  usePinchGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import {useServices} from '../../hooks/useServices';
+import {useStore} from '../../hooks/useStore';
+import {clampToRange} from '../../live/cameraState';
+import {toFocusPoint, toViewPoint} from '../../live/focusGeometry';
+import {FocusIndicator} from './FocusIndicator';
+
+/** While it fills the window, a tap focuses, a long press also locks the focus, and a pinch zooms. */
+export const CameraPreview = ({broadcast, actions: {changeSetting}, isPip = false}) => {
+  const {CameraView} = useServices();
+  const {width, height} = useWindowDimensions();
+  const {camera, capabilities, isReady} = useStore(broadcast.store);
+  const initialZoomFactorRef = useRef(camera.zoomFactor);
+  const preview = {width, height, isMirrored: camera.position === 'front'};
+  const isInteractive = isReady && !isPip;
+  const focusConfig = {
+    enabled: isInteractive && capabilities.supportsFocus,
+    disableReanimated: true,
+  };
+
+  const tapGesture = useTapGesture({
+    ...focusConfig,
+    testID: 'focus-tap',
+    onActivate: point => changeSetting('focusPoint', toFocusPoint(point, preview)),
+  });
+  const longPressGesture = useLongPressGesture({
+    ...focusConfig,
+    testID: 'focus-long-press',
+    onActivate: point => {
+      changeSetting('focusPoint', toFocusPoint(point, preview));
+      changeSetting('focusMode', 'locked');
+    },
+  });
+  const pinchGesture = usePinchGesture({
+    enabled: isInteractive,
+    disableReanimated: true,
+    testID: 'zoom-pinch',
+    onActivate: () => {
+      initialZoomFactorRef.current = camera.zoomFactor;
+    },
+    onUpdate: ({scale}) =>
+      changeSetting(
+        'zoomFactor',
+        clampToRange(initialZoomFactorRef.current * scale, capabilities.zoomRange),
+      ),
+  });
+  const gesture = useCompetingGestures(pinchGesture, longPressGesture, tapGesture);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <CameraView cameraSession={broadcast.cameraSession} style={StyleSheet.absoluteFill} />
+        <View
+          accessible
+          role="img"
+          aria-label={`Preview of the ${camera.position} camera`}
+          style={StyleSheet.absoluteFill}
+        />
+        {camera.focusPoint && !isPip && (
+          <FocusIndicator
+            {...toViewPoint(camera.focusPoint, preview)}
+            isLocked={camera.focusMode === 'locked'}
+          />
+        )}
+      </View>
+    </GestureDetector>
+  );
+};

@@ -1,0 +1,37 @@
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../../assets/styles/layout';
+import {useStore} from '../../hooks/useStore';
+import {getBitrateParts} from '../../utils/format';
+import {BitrateGraph} from '../BitrateGraph';
+import {LinkHealth} from '../LinkHealth';
+import {StatRow} from '../StatRow';
+
+/** The only component of Live that subscribes to telemetry, which changes every second. */
+export const LiveStats = ({telemetryStore}) => {
+  const {latest, history} = useStore(telemetryStore);
+  const stats = [
+    {label: 'Bitrate', ...(latest && getBitrateParts(latest.sendKbps))},
+    {label: 'RTT', value: latest?.rttMs, unit: 'ms'},
+    {label: 'Loss', value: latest?.lossPct.toFixed(1), unit: '%'},
+  ];
+  return (
+    <>
+      <View style={styles.row}>
+        <StatRow stats={stats} labelColor="overlayText" style={styles.figures} />
+        <BitrateGraph
+          valuesKbps={history.map(record => record.sendKbps)}
+          height={36}
+          color={latest?.linkHealth === 'good' ? 'success' : 'warning'}
+          style={styles.graph}
+        />
+      </View>
+      <LinkHealth telemetry={latest} detailColor="overlayText" />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  figures: {flexGrow: 1, flexShrink: 1, flexBasis: 210},
+  graph: {flexGrow: 2, flexBasis: 44},
+});

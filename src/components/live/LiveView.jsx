@@ -1,0 +1,93 @@
+import {useIsFocused} from '@react-navigation/native';
+import {StatusBar, StyleSheet, View} from 'react-native';
+import {darkColors} from '../../../assets/styles/colors';
+import {DarkThemeProvider} from '../../context/ThemeContext';
+import {useBroadcastActions} from '../../hooks/useBroadcastActions';
+import {useBroadcastNotices} from '../../hooks/useBroadcastNotices';
+import {useIsLandscape} from '../../hooks/useIsLandscape';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {usePictureInPicture} from '../../hooks/usePictureInPicture';
+import {useRunReporting} from '../../hooks/useRunReporting';
+import {useStore} from '../../hooks/useStore';
+import {getAccessStatus} from '../../live/createMediaAccess';
+import {ConfirmSheet} from '../../modals/ConfirmSheet';
+import {CameraPreview} from './CameraPreview';
+import {DuplexVideo} from './DuplexVideo';
+import {LiveOverlay} from './LiveOverlay';
+import {PermissionPrompt} from './PermissionPrompt';
+
+const BroadcastView = ({
+  broadcast,
+  profile,
+  session,
+  closeLabel = 'Close',
+  onClose,
+  onEditProfile,
+}) => {
+  const {mediaAccess, outbound, inbound, store} = broadcast;
+  const accessStatus = useStore(mediaAccess.store, getAccessStatus);
+  const codec = useStore(store, state => state.effectiveVideo.codec);
+  const actions = useBroadcastActions(broadcast);
+  const pip = usePictureInPicture();
+  const {requestClose, sheetProps} = useLeaveGuard(broadcast, onClose);
+  useBroadcastNotices(broadcast);
+  useRunReporting({runStore: outbound.runStore, mode: profile.mode, codec});
+
+  if (accessStatus === 'checking') {
+    return null;
+  }
+  if (accessStatus !== 'granted') {
+    return <PermissionPrompt title={profile.name} mediaAccess={mediaAccess} onClose={onClose} />;
+  }
+  return (
+    <>
+      {inbound ? (
+        <DuplexVideo
+          broadcast={broadcast}
+          actions={actions}
+          endpoint={profile.inbound}
+          isInSession={Boolean(session)}
+          pip={pip}
+        />
+      ) : (
+        <CameraPreview broadcast={broadcast} actions={actions} />
+      )}
+      <LiveOverlay
+        broadcast={broadcast}
+        actions={actions}
+        profile={profile}
+        session={session}
+        pip={inbound && pip}
+        closeLabel={closeLabel}
+        onClose={requestClose}
+        onEditProfile={onEditProfile}
+      />
+      <ConfirmSheet
+        title="Stop the stream?"
+        message="Leaving this screen takes you off air."
+        confirmLabel="Stop and leave"
+        cancelLabel="Stay live"
+        {...sheetProps}
+      />
+    </>
+  );
+};
+
+/**
+ * The whole Live interface. `broadcast` is null until it exists. `session` is undefined for a solo
+ * stream, and `onEditProfile` for a guest.
+ */
+export const LiveView = props => {
+  const isFocused = useIsFocused();
+  const isLandscape = useIsLandscape();
+  return (
+    <DarkThemeProvider>
+      {isFocused && <StatusBar barStyle="light-content" hidden={isLandscape} />}
+      <View style={styles.screen}>{props.broadcast && <BroadcastView {...props} />}</View>
+    </DarkThemeProvider>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, overflow: 'hidden', backgroundColor: darkColors.video},
+});

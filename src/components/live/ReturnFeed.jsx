@@ -1,0 +1,92 @@
+import {StyleSheet, View} from 'react-native';
+import {darkColors} from '../../../assets/styles/colors';
+import {spacing} from '../../../assets/styles/layout';
+import {useRunStatus} from '../../hooks/useRunStatus';
+import {useServices} from '../../hooks/useServices';
+import {getStreamErrorText} from '../../messages/streamMessages';
+import {AppText} from '../AppText';
+import {AudioMeters} from '../AudioMeters';
+import {Icon} from '../Icon';
+import {Touchable} from '../Touchable';
+
+/** The picture-in-picture has a fixed size, so its text does not scale. */
+const Caption = props => (
+  <AppText variant="captionBold" numberOfLines={1} allowFontScaling={false} isCentered {...props} />
+);
+
+const Placeholder = ({icon, color, title, detail, children}) => (
+  <View style={styles.placeholder}>
+    <Icon name={icon} size={16} color={color} style={styles.icon} />
+    <Caption>{title}</Caption>
+    {detail && (
+      <Caption variant="caption" color="overlayText">
+        {detail}
+      </Caption>
+    )}
+    {children}
+  </View>
+);
+
+const ReturnStatus = ({inbound, endpoint, isInSession, onRetry}) => {
+  const {run, status} = useRunStatus(inbound, endpoint);
+
+  if (run.state === 'live') {
+    return run.hasVideo ? null : (
+      <Placeholder icon="headphones" color="success" title="Audio only">
+        <AudioMeters source={inbound.receiver} />
+      </Placeholder>
+    );
+  }
+  if (run.state === 'error') {
+    return (
+      <Touchable
+        aria-label="Retry the return feed"
+        accessibilityHint={status.title}
+        onPress={onRetry}
+        style={StyleSheet.absoluteFill}>
+        <Placeholder icon="alert-circle" color="error" title={status.title} detail="Tap to retry" />
+      </Touchable>
+    );
+  }
+  // The return is Idle only while its passphrase is missing, which a session's studio supplies.
+  if (run.state === 'idle' && !isInSession) {
+    return (
+      <Placeholder
+        icon="key-alert"
+        color="error"
+        title={getStreamErrorText('PASSPHRASE_MISSING').title}
+        detail="Edit the profile"
+      />
+    );
+  }
+  return (
+    <Placeholder
+      icon={run.isOffline ? 'wifi-off' : 'dots-horizontal'}
+      color="warning"
+      title={run.startedAt ? 'Return interrupted' : 'Waiting for return'}
+      detail={status?.detail}
+    />
+  );
+};
+
+export const ReturnFeed = props => {
+  const {PlayerView} = useServices();
+  return (
+    <>
+      <PlayerView receiver={props.inbound.receiver} style={StyleSheet.absoluteFill} />
+      <ReturnStatus {...props} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  placeholder: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.lg,
+    backgroundColor: darkColors.overlay,
+  },
+  icon: {position: 'absolute', top: 6, right: spacing.sm},
+});

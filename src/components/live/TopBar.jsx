@@ -1,0 +1,52 @@
+import {StyleSheet, View} from 'react-native';
+import {sizes} from '../../../assets/styles/layout';
+import {usePolledValue} from '../../hooks/usePolledValue';
+import {useStore} from '../../hooks/useStore';
+import {isRunActive} from '../../live/runState';
+import {formatElapsedTime, getVideoLabels} from '../../utils/format';
+import {Chip} from '../Chip';
+import {IconButton} from '../IconButton';
+import {StateChip} from '../StateChip';
+
+/** Well under a second, so that timer jitter never skips a digit. */
+const CLOCK_INTERVAL_MS = 250;
+
+const ElapsedTimeChip = ({startedAt}) => {
+  const elapsedTime = formatElapsedTime(usePolledValue(Date.now, CLOCK_INTERVAL_MS) - startedAt);
+  return (
+    <Chip accessible role="timer" aria-label={`Elapsed time ${elapsedTime}`} label={elapsedTime} />
+  );
+};
+
+/** `children` are further chips. */
+export const TopBar = ({broadcast, isRemoteActive, closeLabel, onClose, children}) => {
+  const run = useStore(broadcast.outbound.runStore);
+  const effectiveVideo = useStore(broadcast.store, state => state.effectiveVideo);
+
+  return (
+    <View style={styles.bar}>
+      <IconButton icon="close" label={closeLabel} variant="overlay" onPress={onClose} />
+      <StateChip state={run.state} />
+      {isRunActive(run) && run.startedAt !== null && <ElapsedTimeChip startedAt={run.startedAt} />}
+      {children}
+      {isRemoteActive && (
+        <Chip label="Remote" icon="remote" fillColor="gradient" style={styles.trailing} />
+      )}
+      {!isRemoteActive && run.state === 'idle' && (
+        <Chip label={getVideoLabels(effectiveVideo).join(' · ')} style={styles.trailing} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+    pointerEvents: 'box-none',
+  },
+  trailing: {marginLeft: 'auto'},
+});

@@ -1,0 +1,70 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {spacing} from '../../../assets/styles/layout';
+import {useStore} from '../../hooks/useStore';
+import {AppText} from '../AppText';
+import {AudioMeters} from '../AudioMeters';
+import {Button} from '../Button';
+import {Card} from '../Card';
+import {FeedDescription, PlaybackFigures, PlaybackGraph} from './PlaybackStats';
+
+export const PlaybackDetails = ({playback, source, onEditProfile}) => {
+  const {runStore, telemetryStore, receiver} = playback.inbound;
+  const hasFailed = useStore(runStore, run => run.state === 'error');
+
+  return (
+    <View style={styles.fill}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.content}>
+        <View style={styles.header}>
+          <View style={styles.fill}>
+            <AppText role="heading" variant="heading">
+              {source.name}
+            </AppText>
+            <FeedDescription telemetryStore={telemetryStore} endpoint={source.endpoint} />
+          </View>
+          {hasFailed && onEditProfile && (
+            <Button label="Edit profile" variant="link" isSmall onPress={onEditProfile} />
+          )}
+        </View>
+        <Card>
+          <PlaybackFigures telemetryStore={telemetryStore} />
+          <PlaybackGraph telemetryStore={telemetryStore} />
+        </Card>
+        <Card style={styles.audioCard}>
+          <AppText variant="overline" color="secondaryText">
+            Audio
+          </AppText>
+          <AudioMeters source={receiver} />
+        </Card>
+      </ScrollView>
+      <View style={styles.actions}>
+        <Button label="Stop" icon="stop" onPress={playback.stop} style={styles.fill} />
+        {hasFailed && (
+          <Button
+            label="Retry"
+            icon="refresh"
+            variant="primary"
+            onPress={() => playback.play(source)}
+            style={styles.fill}
+          />
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  scroller: {flexGrow: 0},
+  content: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md},
+  header: {flexDirection: 'row', alignItems: 'center'},
+  audioCard: {gap: spacing.sm},
+  actions: {
+    flexDirection: 'row',
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});
