@@ -21,6 +21,7 @@ export async function fillField(label, text) {
 
 /** Shows `text` as a QR code to the open scanner. */
 export async function scanQrCode(text) {
+  await finishSheetAnimation();
   fireEvent(await screen.findByTestId('qr-scanner-view'), 'scan', text);
   await finishSheetAnimation();
 }
@@ -28,4 +29,32 @@ export async function scanQrCode(text) {
 export async function releaseSlider(label, value) {
   fireEvent(await screen.findByLabelText(label), 'slidingComplete', value);
   await advanceTime(0);
+}
+
+/** Turns the wheel of the picker field `label` to `optionLabel`. */
+export async function pickOption(label, optionLabel) {
+  await pressButton(label);
+  const wheel = screen.getAllByLabelText(label).find(({props}) => props.items);
+  const newIndex = wheel.props.items.findIndex(item => item.label === optionLabel);
+  fireEvent(wheel, 'change', {
+    nativeEvent: {newIndex, newValue: wheel.props.items[newIndex].value},
+  });
+  await finishSheetAnimation();
+  await pressButton('Done');
+  await finishSheetAnimation();
+}
+
+/** Presses a button that closes its sheet, and waits for what follows the animation. */
+export async function pressSheetButton(name) {
+  await finishSheetAnimation();
+  await pressButton(name);
+  await finishSheetAnimation();
+}
+
+/** Opens a profile from Profiles, and streams for 3 s. */
+export async function goLive(profileName) {
+  await pressButton(profileName);
+  await advanceTime(0);
+  await pressButton('Go Live');
+  await advanceTime(3000);
 }

@@ -9,6 +9,7 @@ const sharedColors = {
   onFill: '#ffffff',
   onWarningFill: '#1a1a1a',
   overlay: 'rgba(20,18,18,0.72)',
+  overlayText: '#d9d9de',
   video: '#000000',
 };
 

@@ -54,6 +54,9 @@ export function parseSrtUrl(text) {
   }
   const {url, options} = link;
   const [, host, port] = AUTHORITY_PATTERN.exec(url);
+  if (host.includes(':') && !host.startsWith('[')) {
+    throw new SrtUrlError('host', 'INVALID');
+  }
   const callMode = getCallMode(host, options);
 
   const {value, errorCodes} = validateEndpoint({

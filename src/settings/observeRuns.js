@@ -1,6 +1,5 @@
 import {millisecondsToSeconds} from 'date-fns/millisecondsToSeconds';
-
-const isActiveRun = ({state}) => state !== 'idle' && state !== 'error';
+import {isRunActive} from '../live/runState';
 
 /**
  * Calls `onStart()` and `onEnd({durationSec, reconnectCount, errorCode})` once for each run of
@@ -20,7 +19,7 @@ export function observeRuns(runStore, {onStart, onEnd}) {
   }
 
   function handleRunChange(run) {
-    if (!isActiveRun(run)) {
+    if (!isRunActive(run)) {
       endRun(run.state === 'error' ? run.lastError : null);
       return;
     }

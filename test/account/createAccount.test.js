@@ -1,0 +1,105 @@
+import {createAccount} from '../../src/account/createAccount';
+import {getOwnerKey} from '../../src/utils/ownerKeys';
+import {MAILED_CODE} from '../fakes/createFakeBackend';
+import {createFakeServices} from '../fakes/createFakeServices';
+
+const OTHER_SERVER_URL = 'https://other.example.com';
+
+let services;
+let account;
+
+async function openAccount() {
+  account = createAccount(services);
+  await account.load();
+  return account.store.getSnapshot();
+}
+
+const signIn = () => account.signInWithCode('dana@example.com', MAILED_CODE);
+
+beforeEach(async () => {
+  services = createFakeServices();
+  await openAccount();
+});
+
+test('restores the user after a restart', async () => {
+  const {user, token} = await signIn();
+
+  expect(await openAccount()).toMatchObject({user, token});
+});
+
+test('keeps the token out of storage', async () => {
+  const {token} = await signIn();
+
+  expect([...services.storage.items.values()]).toEqual([expect.not.stringContaining(token)]);
+});
+
+test('is signed out after a reinstallation that kept the Keychain', async () => {
+  await signIn();
+  services.storage.items.clear();
+
+  expect((await openAccount()).user).toBeNull();
+});
+
+test('revokes the token on sign-out', async () => {
+  const {token} = await signIn();
+
+  await account.signOut();
+
+  expect(services.backend.getRequests('logOut')).toMatchObject([{token}]);
+});
+
+test('signs out while the server is unreachable', async () => {
+  await signIn();
+  services.backend.setReachable(false);
+
+  await account.signOut();
+
+  expect(await openAccount()).toMatchObject({user: null, token: null});
+});
+
+test('sends no token to another server', async () => {
+  await signIn();
+
+  await account.changeServer(OTHER_SERVER_URL);
+  await (await openAccount()).api.getHealth();
+
+  expect(
+    services.backend.requests.filter(({serverUrl}) => serverUrl === OTHER_SERVER_URL),
+  ).toMatchObject([{token: null}]);
+});
+
+test('keeps a token with its server when the default server changes', async () => {
+  const {serverUrl, token} = await signIn();
+  services.config.defaultServerUrl = OTHER_SERVER_URL;
+
+  expect(await openAccount()).toMatchObject({serverUrl, token});
+});
+
+test('ignores a 401 for an earlier token', async () => {
+  const {api: earlierApi} = await signIn();
+  await account.signOut();
+  await signIn();
+
+  await expect(earlierApi.getMe()).rejects.toMatchObject({status: 401});
+
+  expect(account.store.getSnapshot().isTokenRevoked).toBe(false);
+});
+
+test('removes the secrets of an anonymous guest on sign-out', async () => {
+  const {user} = await account.signInAsGuest();
+  await services.secretStore.setSecret(getOwnerKey(user.id, 'session'), 'example-pass-01');
+
+  await account.signOut();
+
+  expect(await services.secretStore.listKeys()).toEqual([]);
+});
+
+test('keeps the data of other users when an account is deleted', async () => {
+  const otherKey = getOwnerKey('another-user', 'profiles/1');
+  await services.secretStore.setSecret(otherKey, 'example-pass-01');
+  await signIn();
+
+  await account.deleteAccount();
+
+  expect(await services.secretStore.listKeys()).toEqual([otherKey]);
+});
