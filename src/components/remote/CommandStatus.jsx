@@ -1,0 +1,39 @@
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../../../assets/styles/layout';
+import {getCommandLabel, getCommandStatusText} from '../../messages/commandMessages';
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
+
+const APPEARANCES_BY_STATUS = {
+  pending: {icon: 'progress-clock', color: 'warning'},
+  applied: {icon: 'check-circle', color: 'success'},
+  rejected: {icon: 'close-circle', color: 'error'},
+  expired: {icon: 'timer-off-outline', color: 'error'},
+};
+
+/** Renders nothing without a `command`. */
+export const CommandStatus = ({command}) => {
+  if (!command) {
+    return null;
+  }
+  const {icon, color} = APPEARANCES_BY_STATUS[command.status];
+  const text = getCommandStatusText(command);
+  return (
+    <View
+      accessible
+      role="status"
+      aria-live="polite"
+      aria-label={`${getCommandLabel(command.field)}: ${text}`}
+      style={styles.status}>
+      <Icon name={icon} size={15} color={color} />
+      <AppText variant="labelBold" color={color} numberOfLines={1} isCompact>
+        {text}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  status: {flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+});

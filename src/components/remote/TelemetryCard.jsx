@@ -1,0 +1,79 @@
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../../../assets/styles/layout';
+import {useGuestTelemetry} from '../../hooks/useGuestTelemetry';
+import {getSuggestedLatencyMs} from '../../streaming/linkHealth';
+import {getBitrateParts, getVideoLabels} from '../../utils/format';
+import {BitrateGraph} from '../BitrateGraph';
+import {Button} from '../Button';
+import {Card} from '../Card';
+import {LinkHealth} from '../LinkHealth';
+import {StatRow} from '../StatRow';
+import {Tag} from '../Tag';
+import {DeviceStatus} from './DeviceStatus';
+import {GuestAudioLevel} from './GuestAudioLevel';
+
+function buildStats(record) {
+  return [
+    {label: 'Bitrate', ...(record && getBitrateParts(record.sendKbps))},
+    {label: 'RTT', ...(record && {value: Math.round(record.rttMs), unit: 'ms'})},
+    {label: 'Loss', ...(record && {value: record.lossPct.toFixed(1), unit: '%'})},
+  ];
+}
+
+/** The only part of Remote Control that telemetry re-renders. */
+export const TelemetryCard = ({guest, remote}) => {
+  const {latest, history} = useGuestTelemetry(guest);
+  const {state, sendCommand, disabled} = remote;
+  // An idle phone sends records for the audio level only.
+  const record = latest?.linkHealth ? latest : null;
+  const measuredFps = typeof record?.fps === 'number' ? Math.round(record.fps) : null;
+  const suggestedLatencyMs = record && getSuggestedLatencyMs(record);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.stats}>
+        <StatRow stats={buildStats(record)} style={styles.flexible} />
+        <StatRow stats={[{label: 'FPS', value: measuredFps}]} style={styles.fps} />
+      </View>
+      <BitrateGraph
+        valuesKbps={history.map(({sendKbps}) => sendKbps)}
+        height={48}
+        color={record ? 'success' : 'track'}
+      />
+      <GuestAudioLevel levelDb={latest?.audioLevelDb} isMuted={state.camera.micMuted} />
+      <View style={styles.format}>
+        <View style={styles.tags}>
+          {getVideoLabels(state.effectiveVideo).map(label => (
+            <Tag key={label} label={label} />
+          ))}
+        </View>
+        <DeviceStatus state={state} />
+      </View>
+      <LinkHealth telemetry={record} />
+      {suggestedLatencyMs !== null && (
+        <Button
+          label={`Set latency to ${suggestedLatencyMs} ms`}
+          isSmall
+          disabled={disabled}
+          onPress={() => sendCommand('latencyMs', suggestedLatencyMs)}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: 10},
+  stats: {flexDirection: 'row', gap: spacing.xs},
+  flexible: {flex: 1},
+  fps: {width: 36},
+  format: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  tags: {flexDirection: 'row', gap: spacing.xs},
+});

@@ -1,0 +1,52 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useMemo} from 'react';
+
+import {getCommandNoticeText} from '../messages/commandMessages';
+import {addPassphrases} from '../profiles/profilePassphrases';
+import {isPassphraseMissing} from '../sessions/sessionPassphrases';
+import {useBroadcast} from './useBroadcast';
+import {useServices} from './useServices';
+import {useStore} from './useStore';
+import {useToast} from './useToast';
+
+/** Returns LiveView's `{broadcast, profile, session}` for the session that `guest` has joined. */
+export function useGuestBroadcast(
+  guest,
+  {profile: sessionProfile, passphrases, isControlTakenBack},
+) {
+  const showToast = useToast();
+  const isFocused = useIsFocused();
+  const {isForeground} = useStore(useServices().appState);
+  const {isPresent, endReason} = useStore(guest.store);
+  const {isTallyEnabled, cueText, countdownSec} = useStore(guest.screenStore);
+  const profile = useMemo(
+    () => addPassphrases(sessionProfile, passphrases),
+    [sessionProfile, passphrases],
+  );
+  const broadcast = useBroadcast(profile, {initialPosition: 'front'});
+
+  useEffect(() => {
+    guest.setLiveScreenActive(isFocused && isForeground);
+    return () => guest.setLiveScreenActive(false);
+  }, [guest, isFocused, isForeground]);
+
+  useEffect(() => {
+    const onCommandApplied = command => showToast({message: getCommandNoticeText(command)});
+    return broadcast ? guest.attachBroadcast(broadcast, {onCommandApplied}) : undefined;
+  }, [guest, broadcast, showToast]);
+
+  const session = {
+    isRemoteActive: isPresent && !isControlTakenBack,
+    isControlTakenBack: isControlTakenBack && !endReason,
+    isTallyEnabled,
+    cueText,
+    countdownSec,
+    isWaitingForStudio: isPassphraseMissing(profile) && !endReason,
+    endReason,
+    onTakeBack: guest.takeBackControl,
+    onGrantControl: guest.grantControl,
+    onCancelCountdown: guest.cancelCountdown,
+  };
+
+  return {broadcast, profile, session};
+}

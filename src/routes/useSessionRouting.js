@@ -1,0 +1,69 @@
+import {StackActions} from '@react-navigation/native';
+import {useContext, useEffect, useEffectEvent, useState} from 'react';
+
+import {SessionsContext} from '../context/SessionsContext';
+import {useAuth} from '../hooks/useAuth';
+import {useIsStreamActive} from '../hooks/useIsStreamActive';
+import {useMembership} from '../hooks/useMembership';
+import {useServices} from '../hooks/useServices';
+import {useToast} from '../hooks/useToast';
+import {parseInviteLink} from '../sessions/parseInvite';
+
+/** These hold the camera, so Join replaces them instead of covering them. */
+const CAMERA_ROUTE_NAMES = ['Live', 'GuestLive'];
+
+/** Join also exists signed out, so the navigator would keep it as the root after a sign-out. */
+function useSignInReset(navigationRef) {
+  const manager = useContext(SessionsContext);
+  const isSignedOut = !useAuth().user;
+
+  useEffect(() => {
+    const isJoinRoot = navigationRef.getRootState().routes[0].name === 'Join';
+    if (isSignedOut && isJoinRoot && !manager.store.getSnapshot().isJoining) {
+      navigationRef.reset({routes: [{name: 'SignIn'}]});
+    }
+  }, [isSignedOut, manager, navigationRef]);
+}
+
+/** Opens invite links, and on a launch without one returns to the joined session. */
+export function useSessionRouting(navigationRef) {
+  const {links, config} = useServices();
+  const showToast = useToast();
+  const isStreamActive = useIsStreamActive();
+  const {isLoaded, joinedSession} = useMembership();
+  const [pendingLink, setPendingLink] = useState(null);
+
+  useSignInReset(navigationRef);
+
+  const openScreen = (routeName, params) => {
+    const currentRouteName = navigationRef.getCurrentRoute().name;
+    if (isStreamActive && currentRouteName !== routeName) {
+      showToast({message: 'Stop the stream, then open the invite again.', tone: 'warning'});
+    } else if (CAMERA_ROUTE_NAMES.includes(currentRouteName)) {
+      navigationRef.dispatch(StackActions.popTo(routeName, params));
+    } else {
+      navigationRef.navigate(routeName, params, {pop: true});
+    }
+  };
+
+  const openLink = useEffectEvent(({url, isLaunch}) => {
+    const invite = url && parseInviteLink(url, config);
+    if (joinedSession && (invite ? invite.code === joinedSession.code : isLaunch)) {
+      openScreen('GuestLive');
+    } else if (invite) {
+      openScreen('Join', invite);
+    }
+  });
+
+  useEffect(() => {
+    links.getInitialUrl().then(url => setPendingLink(link => link ?? {url, isLaunch: true}));
+    return links.subscribe(url => setPendingLink({url, isLaunch: false}));
+  }, [links]);
+
+  useEffect(() => {
+    if (pendingLink && isLoaded) {
+      setPendingLink(null);
+      openLink(pendingLink);
+    }
+  }, [pendingLink, isLoaded]);
+}

@@ -1,0 +1,81 @@
+import {useState} from 'react';
+
+import {AppText} from '../components/AppText';
+import {Button} from '../components/Button';
+import {IconButton} from '../components/IconButton';
+import {Screen} from '../components/Screen';
+import {JoinedSessionBanner} from '../components/sessions/JoinedSessionBanner';
+import {JoinForm} from '../forms/JoinForm';
+import {useAuth} from '../hooks/useAuth';
+import {useJoinForm} from '../hooks/useJoinForm';
+import {OtherServerSheet} from '../modals/OtherServerSheet';
+import {QrScannerModal} from '../modals/QrScannerModal';
+import {ServerSheet} from '../modals/ServerSheet';
+
+export const JoinScreen = ({navigation, route}) => {
+  const {user, account} = useAuth();
+  const [isScanning, setIsScanning] = useState(false);
+  const [isChoosingServer, setIsChoosingServer] = useState(false);
+  const isRootScreen = Boolean(user?.isAnonymous);
+
+  // A failed join on another server leaves this screen alone in the stack, signed out.
+  const goBack = () =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.replace('SignIn');
+
+  const openLive = () => {
+    // Joining may have changed the user since this render.
+    if (account.store.getSnapshot().user.isAnonymous) {
+      navigation.navigate('GuestLive');
+    } else {
+      navigation.replace('GuestLive');
+    }
+  };
+  const form = useJoinForm({linkInvite: route.params, onJoined: openLive});
+
+  const settingsButton = (
+    <IconButton
+      icon="cog-outline"
+      label="Settings"
+      onPress={() => navigation.navigate('GuestSettings')}
+    />
+  );
+
+  return (
+    <Screen
+      onBack={isRootScreen ? undefined : goBack}
+      actions={isRootScreen ? settingsButton : undefined}>
+      {!form.isJoining && <JoinedSessionBanner onReturn={openLive} />}
+      <AppText role="heading" variant="display">
+        Join a session
+      </AppText>
+      <AppText color="secondaryText">Enter the code from your producer.</AppText>
+      <JoinForm form={form} />
+      <Button
+        label="Scan QR code"
+        icon="qrcode-scan"
+        disabled={form.isJoining}
+        onPress={() => setIsScanning(true)}
+      />
+      {!form.serverUrl && (
+        <Button
+          label="Enter server address"
+          variant="link"
+          onPress={() => setIsChoosingServer(true)}
+        />
+      )}
+      <ServerSheet isVisible={isChoosingServer} onClose={() => setIsChoosingServer(false)} />
+      <QrScannerModal
+        isVisible={isScanning}
+        hint="Point the camera at the session’s QR code"
+        onScan={form.applyScannedText}
+        onClose={() => setIsScanning(false)}
+      />
+      <OtherServerSheet
+        isVisible={form.isConfirmingServer}
+        serverUrl={form.serverUrl}
+        onConfirm={form.confirmServer}
+        onCancel={form.cancelServer}
+      />
+    </Screen>
+  );
+};

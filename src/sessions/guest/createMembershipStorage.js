@@ -1,0 +1,34 @@
+import {getOwnerKey} from '../../utils/ownerKeys';
+import {parseVersionedJson, stringifyVersionedJson} from '../../utils/versionedJson';
+import {createTaskQueue} from './createTaskQueue';
+
+/**
+ * Stores the membership `{session, profile, isControlTakenBack, keyPair, passphrases}`, with the
+ * last two in SecretStore. Operations run in call order, so a deletion outlasts earlier writes.
+ */
+export function createMembershipStorage({storage, secretStore}, userId) {
+  const key = getOwnerKey(userId, 'membership');
+  const enqueue = createTaskQueue();
+
+  async function readMembership() {
+    const record = parseVersionedJson(await storage.getItem(key));
+    const secrets = record && parseVersionedJson(await secretStore.getSecret(key));
+    return secrets && {...record, ...secrets};
+  }
+
+  async function writeMembership({keyPair, passphrases, ...record}) {
+    await secretStore.setSecret(key, stringifyVersionedJson({keyPair, passphrases}));
+    await storage.setItem(key, stringifyVersionedJson(record));
+  }
+
+  async function deleteMembership() {
+    await secretStore.deleteSecret(key);
+    await storage.removeItem(key);
+  }
+
+  return {
+    readMembership: () => enqueue(readMembership),
+    writeMembership: membership => enqueue(() => writeMembership(membership)),
+    deleteMembership: () => enqueue(deleteMembership),
+  };
+}
