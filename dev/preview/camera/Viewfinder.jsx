@@ -1,0 +1,35 @@
+import {useEffect, useRef} from 'react';
+import {View, useWindowDimensions} from 'react-native';
+
+import {FRAME_SIZES} from '../../../src/profiles/profileOptions';
+
+const {width: LONG_SIDE, height: SHORT_SIDE} = FRAME_SIZES['480p'];
+/** An automated browser composites in software, where each repaint competes with the encoders. */
+const REPAINT_INTERVAL_MS = navigator.webdriver ? 250 : 33;
+
+/** Covers its bounds with the 16:9 picture that `drawFrame(context)` paints. */
+export const Viewfinder = ({drawFrame, position, testID, style}) => {
+  const canvasRef = useRef(null);
+  const {width, height} = useWindowDimensions();
+  const isPortrait = height > width;
+
+  useEffect(() => {
+    const context = canvasRef.current.getContext('2d', {alpha: false});
+    const timer = setInterval(() => drawFrame(context), REPAINT_INTERVAL_MS);
+    context.canvas.width = isPortrait ? SHORT_SIDE : LONG_SIDE;
+    context.canvas.height = isPortrait ? LONG_SIDE : SHORT_SIDE;
+    drawFrame(context);
+    return () => clearInterval(timer);
+  }, [drawFrame, isPortrait]);
+
+  return (
+    <View style={style}>
+      <canvas
+        ref={canvasRef}
+        className="viewfinder"
+        data-position={position}
+        data-testid={testID}
+      />
+    </View>
+  );
+};
