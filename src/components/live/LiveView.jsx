@@ -5,12 +5,12 @@ import {DarkThemeProvider} from '../../context/ThemeContext';
 import {useBroadcastActions} from '../../hooks/useBroadcastActions';
 import {useBroadcastNotices} from '../../hooks/useBroadcastNotices';
 import {useIsLandscape} from '../../hooks/useIsLandscape';
-import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {usePictureInPicture} from '../../hooks/usePictureInPicture';
 import {useRunReporting} from '../../hooks/useRunReporting';
 import {useStore} from '../../hooks/useStore';
 import {getAccessStatus} from '../../live/createMediaAccess';
-import {ConfirmSheet} from '../../modals/ConfirmSheet';
+import {isRunActive} from '../../live/runState';
+import {LeaveGuard} from '../../modals/LeaveGuard';
 import {CameraPreview} from './CameraPreview';
 import {DuplexVideo} from './DuplexVideo';
 import {LiveOverlay} from './LiveOverlay';
@@ -26,10 +26,10 @@ const BroadcastView = ({
 }) => {
   const {mediaAccess, outbound, inbound, store} = broadcast;
   const accessStatus = useStore(mediaAccess.store, getAccessStatus);
+  const isStreaming = useStore(outbound.runStore, isRunActive);
   const codec = useStore(store, state => state.effectiveVideo.codec);
   const actions = useBroadcastActions(broadcast);
   const pip = usePictureInPicture();
-  const {requestClose, sheetProps} = useLeaveGuard(broadcast, onClose);
   useBroadcastNotices(broadcast);
   useRunReporting({runStore: outbound.runStore, mode: profile.mode, codec});
 
@@ -59,15 +59,15 @@ const BroadcastView = ({
         session={session}
         pip={inbound && pip}
         closeLabel={closeLabel}
-        onClose={requestClose}
+        onClose={onClose}
         onEditProfile={onEditProfile}
       />
-      <ConfirmSheet
+      <LeaveGuard
+        isActive={isStreaming}
         title="Stop the stream?"
         message="Leaving this screen takes you off air."
         confirmLabel="Stop and leave"
         cancelLabel="Stay live"
-        {...sheetProps}
       />
     </>
   );
