@@ -1,0 +1,5 @@
+const {parseConfig} = require('./parseConfig');
+
+const config = parseConfig(process.env);
+
+module.exports = {config};

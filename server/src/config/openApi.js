@@ -1,0 +1,24 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const Ajv = require('ajv/dist/2020');
+const addFormats = require('ajv-formats');
+const YAML = require('yaml');
+
+const DOCUMENT_PATH = path.join(__dirname, '../../openapi.yaml');
+
+function readOpenApiDocument() {
+  return YAML.parse(fs.readFileSync(DOCUMENT_PATH, 'utf8'));
+}
+
+const openApiDocument = readOpenApiDocument();
+
+const ajv = addFormats(new Ajv({allowUnionTypes: true, keywords: ['components']}));
+ajv.addSchema({components: openApiDocument.components}, 'openapi');
+
+/** Returns why `value` does not match the named component schema, or null when it matches. */
+function findSchemaViolation(schemaName, value) {
+  const validate = ajv.getSchema(`openapi#/components/schemas/${schemaName}`);
+  return validate(value) ? null : ajv.errorsText(validate.errors, {dataVar: 'payload'});
+}
+
+module.exports = {openApiDocument, readOpenApiDocument, findSchemaViolation};

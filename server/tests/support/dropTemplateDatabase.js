@@ -1,0 +1,5 @@
+const {dropDatabase} = require('./databases');
+
+module.exports = function dropTemplateDatabase() {
+  return dropDatabase(process.env.TEMPLATE_DATABASE_URL);
+};

@@ -1,0 +1,19 @@
+const {setTimeout: delay} = require('node:timers/promises');
+
+const TIMEOUT_MS = 20000;
+const POLL_INTERVAL_MS = 10;
+
+/** Resolves to the first truthy result of `getValue`. */
+async function waitUntil(getValue) {
+  const deadline = Date.now() + TIMEOUT_MS;
+  while (Date.now() < deadline) {
+    const value = await getValue();
+    if (value) {
+      return value;
+    }
+    await delay(POLL_INTERVAL_MS);
+  }
+  throw new Error(`Still false after ${TIMEOUT_MS} ms: ${getValue}`);
+}
+
+module.exports = {waitUntil};
