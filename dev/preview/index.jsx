@@ -5,6 +5,7 @@ import {name as appName} from '../../app.json';
 import {seedAccount, withSampleProfiles} from './seedAccount';
 import {createPreviewServices} from './services/createPreviewServices';
 import {createSimulatedDevice} from './services/createSimulatedDevice';
+import {installPlatformStandIns} from './services/installPlatformStandIns';
 
 async function startApp(config) {
   const query = new URLSearchParams(location.search);
@@ -16,6 +17,7 @@ async function startApp(config) {
     initialUrl: query.get('link'),
   });
 
+  installPlatformStandIns(services);
   window.cuelinePreview = {...device.controls, services};
   device.controls.setPermissions(config.permissions ?? {});
   device.controls.setCapabilities(config.capabilities ?? {});
