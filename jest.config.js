@@ -1,4 +1,9 @@
-const UNTRANSPILED_PACKAGES = ['@?react-native[^/]*', '@react-navigation'];
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  'uuid',
+];
 
 module.exports = {
   testTimeout: 30000,

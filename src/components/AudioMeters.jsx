@@ -4,6 +4,7 @@ import Svg, {Path} from 'react-native-svg';
 import {spacing} from '../../assets/styles/layout';
 import {useTheme} from '../hooks/useTheme';
 import {AppText} from './AppText';
+import {Icon} from './Icon';
 
 const POLL_INTERVAL_MS = 100;
 const SILENCE_DB = -60;
@@ -29,7 +30,7 @@ function buildSegmentsPath(startIndex, endIndex) {
   return path;
 }
 
-const ChannelMeter = ({name, litCount}) => {
+const ChannelMeter = ({name, icon, litCount}) => {
   const {colors} = useTheme();
   return (
     <View
@@ -40,9 +41,13 @@ const ChannelMeter = ({name, litCount}) => {
       aria-valuemax={0}
       aria-valuenow={SILENCE_DB + litCount * DB_PER_SEGMENT}
       style={styles.channel}>
-      <AppText variant="caption" allowFontScaling={false} style={styles.name}>
-        {name[0]}
-      </AppText>
+      {icon ? (
+        <Icon name={icon} size={16} color="secondaryText" />
+      ) : (
+        <AppText variant="caption" allowFontScaling={false} style={styles.name}>
+          {name[0]}
+        </AppText>
+      )}
       <View style={styles.segments}>
         <Svg
           width="100%"
@@ -90,8 +95,8 @@ export const AudioMeters = ({source, style}) => {
 };
 
 /** One meter for a level that the caller already has. */
-export const LevelMeter = ({name, levelDb}) => (
-  <ChannelMeter name={name} litCount={countSegments(Math.max(levelDb, SILENCE_DB))} />
+export const LevelMeter = ({name, icon, levelDb}) => (
+  <ChannelMeter name={name} icon={icon} litCount={countSegments(Math.max(levelDb, SILENCE_DB))} />
 );
 
 const styles = StyleSheet.create({

@@ -57,7 +57,7 @@ export const SliderField = ({
         <Slider
           accessibilityLabel={label}
           aria-valuetext={valueText}
-          value={value}
+          value={draggedValue ?? value}
           minimumValue={range.min}
           maximumValue={range.max}
           step={step}

@@ -35,12 +35,15 @@ export const TabNavigator = () => {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      screenOptions={{
+      screenOptions={({route}) => ({
         headerShown: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelStyle: textVariants.captionBold,
-        tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
-      }}>
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          display: route.params?.isFullScreen ? 'none' : 'flex',
+        },
+      })}>
       {TABS.map(({name, component, icon}) => (
         <Tab.Screen
           key={name}
