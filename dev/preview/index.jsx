@@ -1,11 +1,10 @@
-import {AppRegistry} from 'react-native';
+import {AppRegistry, BackHandler} from 'react-native';
 
 import {App} from '../../App';
 import {name as appName} from '../../app.json';
 import {seedAccount, withSampleProfiles} from './seedAccount';
 import {createPreviewServices} from './services/createPreviewServices';
 import {createSimulatedDevice} from './services/createSimulatedDevice';
-import {installPlatformStandIns} from './services/installPlatformStandIns';
 
 async function startApp(config) {
   const query = new URLSearchParams(location.search);
@@ -17,12 +16,14 @@ async function startApp(config) {
     initialUrl: query.get('link'),
   });
 
-  installPlatformStandIns(services);
   window.cuelinePreview = {...device.controls, services};
   device.controls.setPermissions(config.permissions ?? {});
   device.controls.setCapabilities(config.capabilities ?? {});
   if (config.account) {
     await seedAccount(services, config);
+  }
+  if (config.isStorageStalled) {
+    services.storage.getMany = () => new Promise(() => {});
   }
   await Promise.all(Array.from(document.fonts, font => font.load()));
 
@@ -32,5 +33,8 @@ async function startApp(config) {
     initialProps: {services: withSampleProfiles(services, config)},
   });
 }
+
+// react-native-modal subscribes to Android's back button, which react-native-web logs as an error.
+BackHandler.addEventListener = () => ({remove() {}});
 
 startApp(window.cuelinePreviewConfig);

@@ -2,5 +2,5 @@ import {createPlaywrightConfig} from '../../test/e2e/support/createPlaywrightCon
 
 export default createPlaywrightConfig({
   timeout: 240000,
-  use: {actionTimeout: 20000, deviceScaleFactor: 2},
+  use: {actionTimeout: 20000, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE) || 1},
 });

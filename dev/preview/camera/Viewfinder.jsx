@@ -2,10 +2,9 @@ import {useEffect, useRef} from 'react';
 import {View, useWindowDimensions} from 'react-native';
 
 import {FRAME_SIZES} from '../../../src/profiles/profileOptions';
+import {REPAINT_INTERVAL_MS} from '../repaintInterval';
 
 const {width: LONG_SIDE, height: SHORT_SIDE} = FRAME_SIZES['480p'];
-/** An automated browser composites in software, where each repaint competes with the encoders. */
-const REPAINT_INTERVAL_MS = navigator.webdriver ? 250 : 33;
 
 /** Covers its bounds with the 16:9 picture that `drawFrame(context)` paints. */
 export const Viewfinder = ({drawFrame, position, testID, style}) => {

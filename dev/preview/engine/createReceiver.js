@@ -1,11 +1,13 @@
 import {createDemuxer} from '../../mpegts/createDemuxer';
 import {VIDEO_CODECS} from '../../mpegts/format';
 import {isIdrAccessUnit} from '../../mpegts/framing';
+import {REPAINT_INTERVAL_MS} from '../repaintInterval';
 import {closeCodec} from './closeCodec';
 import {createAudioOutput} from './createAudioOutput';
 
 /** High profile, level 4.2, which covers every stream that the app sends. */
 const H264_DECODER_CONFIG = {codec: 'avc1.64002a', optimizeForLatency: true};
+const MAX_DECODE_QUEUE_SIZE = 60;
 const UNSUPPORTED_CODEC_NAMES = {hevc: 'HEVC', mpeg2: 'MPEG-2 video'};
 
 /** Returns an `SrtReceiver`, with the `canvas` that `PlayerView` shows. */
@@ -17,6 +19,7 @@ export function createReceiver({onFirstFrame, onUnsupportedCodec}) {
   let demuxer = null;
   let videoDecoder = null;
   let hasReportedFirstFrame = false;
+  let nextPaintAtMs = 0;
   let isMuted = false;
 
   const audioOutput = createAudioOutput({
@@ -43,12 +46,19 @@ export function createReceiver({onFirstFrame, onUnsupportedCodec}) {
     }
   }
 
-  function handleVideoFrame(frame) {
-    const {displayWidth: width, displayHeight: height} = frame;
+  function paintFrame(frame, width, height) {
     if (canvas.width !== width || canvas.height !== height) {
       Object.assign(canvas, {width, height});
     }
     context.drawImage(frame, 0, 0);
+    nextPaintAtMs = performance.now() + REPAINT_INTERVAL_MS;
+  }
+
+  function handleVideoFrame(frame) {
+    const {displayWidth: width, displayHeight: height} = frame;
+    if (performance.now() >= nextPaintAtMs) {
+      paintFrame(frame, width, height);
+    }
     frame.close();
     Object.assign(stats, {
       decodedFrameCount: stats.decodedFrameCount + 1,
@@ -61,6 +71,10 @@ export function createReceiver({onFirstFrame, onUnsupportedCodec}) {
 
   function decodeVideo({codec, data, timestampUs}) {
     const type = isIdrAccessUnit(data) ? 'key' : 'delta';
+    // A decoder that has fallen behind restarts at the next keyframe, so delay never accumulates.
+    if (videoDecoder?.decodeQueueSize > MAX_DECODE_QUEUE_SIZE) {
+      closeCodec(videoDecoder);
+    }
     if (type === 'key' && videoDecoder?.state !== 'configured') {
       videoDecoder = new VideoDecoder({
         output: handleVideoFrame,

@@ -18,15 +18,15 @@ function setPreviewConfig({account, ...config}) {
 /** Loads the app in `page`, signed in as `email` unless that is null. Resolves to the account. */
 export async function openApp(
   page,
-  {server, previewUrl, email, profiles = [], permissions, capabilities, link},
+  {server, previewUrl, email, profiles = [], permissions, link, ...config},
 ) {
   const account = email && (await signInThroughApi(page, server, email));
   await page.addInitScript(setPreviewConfig, {
+    ...config,
     serverUrl: server.url,
     account,
     profiles,
     permissions: {...GRANTED_PERMISSIONS, ...permissions},
-    capabilities,
   });
   await page.goto(`${previewUrl}/phone.html?${new URLSearchParams(link ? {link} : {})}`);
   // A phone reports a link once, so a reload must not open it again.
