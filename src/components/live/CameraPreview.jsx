@@ -21,18 +21,17 @@ export const CameraPreview = ({broadcast, actions: {changeSetting}, isPip = fals
   const initialZoomFactorRef = useRef(camera.zoomFactor);
   const preview = {width, height, isMirrored: camera.position === 'front'};
   const isInteractive = isReady && !isPip;
-  const focusConfig = {
-    enabled: isInteractive && capabilities.supportsFocus,
-    disableReanimated: true,
-  };
+  const canFocus = isInteractive && capabilities.supportsFocus;
 
   const tapGesture = useTapGesture({
-    ...focusConfig,
+    enabled: canFocus,
+    disableReanimated: true,
     testID: 'focus-tap',
     onActivate: point => changeSetting('focusPoint', toFocusPoint(point, preview)),
   });
   const longPressGesture = useLongPressGesture({
-    ...focusConfig,
+    enabled: canFocus,
+    disableReanimated: true,
     testID: 'focus-long-press',
     onActivate: point => {
       changeSetting('focusPoint', toFocusPoint(point, preview));
