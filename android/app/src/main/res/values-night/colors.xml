@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#0f0f0f</color>
+</resources>
