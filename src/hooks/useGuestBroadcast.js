@@ -3,18 +3,18 @@ import {useEffect, useMemo} from 'react';
 
 import {getCommandNoticeText} from '../messages/commandMessages';
 import {addPassphrases} from '../profiles/profilePassphrases';
-import {isPassphraseMissing} from '../sessions/sessionPassphrases';
+import {hasMissingPassphrase} from '../sessions/sessionPassphrases';
 import {useBroadcast} from './useBroadcast';
+import {useLiveToast} from './useLiveToast';
 import {useServices} from './useServices';
 import {useStore} from './useStore';
-import {useToast} from './useToast';
 
 /** Returns LiveView's `{broadcast, profile, session}` for the session that `guest` has joined. */
 export function useGuestBroadcast(
   guest,
   {profile: sessionProfile, passphrases, isControlTakenBack},
 ) {
-  const showToast = useToast();
+  const showToast = useLiveToast();
   const isFocused = useIsFocused();
   const {isForeground} = useStore(useServices().appState);
   const {isPresent, endReason} = useStore(guest.store);
@@ -41,7 +41,7 @@ export function useGuestBroadcast(
     isTallyEnabled,
     cueText,
     countdownSec,
-    isWaitingForStudio: isPassphraseMissing(profile) && !endReason,
+    isWaitingForStudio: hasMissingPassphrase(profile) && !endReason,
     endReason,
     onTakeBack: guest.takeBackControl,
     onGrantControl: guest.grantControl,

@@ -19,11 +19,12 @@ export function useJoinForm({linkInvite, onJoined}) {
   const [name, setName] = useState(user && !user.isAnonymous ? user.displayName : '');
   const [isConfirmingServer, setIsConfirmingServer] = useState(false);
   const serverUrl = invite.serverUrl ?? currentServerUrl;
+  const isNewServer = serverUrl !== currentServerUrl;
 
   const joinAction = useAsyncAction(async ({isServerConfirmed}) => {
     setInviteError(null);
     const request = validateJoinRequest({code: invite.code, name, serverUrl});
-    const needsConfirmation = serverUrl !== currentServerUrl && !isServerConfirmed;
+    const needsConfirmation = isNewServer && currentServerUrl !== null && !isServerConfirmed;
     setIsConfirmingServer(needsConfirmation);
     if (!needsConfirmation) {
       await manager.joinSession(request);
@@ -65,6 +66,8 @@ export function useJoinForm({linkInvite, onJoined}) {
     code: invite.code,
     name,
     serverUrl,
+    isNewServer,
+    isFromLink: invite.serverUrl !== null,
     error: inviteError ?? joinAction.error,
     isJoining: joinAction.isPending,
     isConfirmingServer,

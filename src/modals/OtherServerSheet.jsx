@@ -12,7 +12,7 @@ export const OtherServerSheet = ({serverUrl, ...sheetProps}) => {
 
   return (
     <ConfirmSheet
-      title={currentServerUrl ? 'Join on another server?' : 'Join on this server?'}
+      title="Join on another server?"
       message={sentences.filter(Boolean).join(' ')}
       confirmLabel="Continue"
       confirmVariant="primary"

@@ -26,7 +26,7 @@ const GuestLive = ({guest, membership}) => {
       <ConfirmActionSheet
         isVisible={isConfirmingLeave}
         title={`Leave ${profile.name}?`}
-        message="The session’s connection details are removed from this phone. You’ll need the invite to join again."
+        message="Leaving stops your stream and removes the session from this phone. You’ll need the invite to join again."
         confirmLabel="Leave"
         cancelLabel="Stay"
         getErrorText={getSessionErrorText}

@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useNavigationState} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 
 import {AppText} from '../components/AppText';
 import {Button} from '../components/Button';
@@ -11,26 +12,42 @@ import {useJoinForm} from '../hooks/useJoinForm';
 import {OtherServerSheet} from '../modals/OtherServerSheet';
 import {QrScannerModal} from '../modals/QrScannerModal';
 import {ServerSheet} from '../modals/ServerSheet';
+import {formatServerUrl} from '../utils/format';
+
+function getInstruction({isFromLink, isNewServer, serverUrl}) {
+  if (isNewServer) {
+    return `You’re invited to a session on ${formatServerUrl(serverUrl)}.`;
+  }
+  return isFromLink ? 'Your invite has filled in the code.' : 'Enter the code from your producer.';
+}
+
+/** Joining may sign the user in, and the navigator has GuestLive only once it has rendered that. */
+function useOpenLive(navigation, isRootScreen) {
+  const [isRequested, setIsRequested] = useState(false);
+  const hasRoute = useNavigationState(({routeNames}) => routeNames.includes('GuestLive'));
+
+  useEffect(() => {
+    if (isRequested && hasRoute) {
+      const openScreen = isRootScreen ? navigation.navigate : navigation.replace;
+      setIsRequested(false);
+      openScreen('GuestLive');
+    }
+  }, [isRequested, hasRoute, isRootScreen, navigation]);
+
+  return () => setIsRequested(true);
+}
 
 export const JoinScreen = ({navigation, route}) => {
-  const {user, account} = useAuth();
+  const {user} = useAuth();
   const [isScanning, setIsScanning] = useState(false);
   const [isChoosingServer, setIsChoosingServer] = useState(false);
   const isRootScreen = Boolean(user?.isAnonymous);
+  const openLive = useOpenLive(navigation, isRootScreen);
+  const form = useJoinForm({linkInvite: route.params, onJoined: openLive});
 
   // A failed join on another server leaves this screen alone in the stack, signed out.
   const goBack = () =>
     navigation.canGoBack() ? navigation.goBack() : navigation.replace('SignIn');
-
-  const openLive = () => {
-    // Joining may have changed the user since this render.
-    if (account.store.getSnapshot().user.isAnonymous) {
-      navigation.navigate('GuestLive');
-    } else {
-      navigation.replace('GuestLive');
-    }
-  };
-  const form = useJoinForm({linkInvite: route.params, onJoined: openLive});
 
   const settingsButton = (
     <IconButton
@@ -48,7 +65,7 @@ export const JoinScreen = ({navigation, route}) => {
       <AppText role="heading" variant="display">
         Join a session
       </AppText>
-      <AppText color="secondaryText">Enter the code from your producer.</AppText>
+      <AppText color="secondaryText">{getInstruction(form)}</AppText>
       <JoinForm form={form} />
       <Button
         label="Scan QR code"

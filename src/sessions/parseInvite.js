@@ -7,7 +7,7 @@ export const SESSION_CODE_LENGTH = 6;
 const CODE_PATTERN = /^[A-HJ-NP-Z2-9]{6}$/;
 const EMBEDDED_CODE_PATTERN = /\b[A-HJ-NP-Z2-9]{3}[ -]?[A-HJ-NP-Z2-9]{3}\b/;
 const APP_LINK_PATTERN = /cueline:\/\/join\/([\w-]*)\/?(\?[^\s"'”’<>]*[\w/])?/i;
-const WEB_LINK_PATTERN = /((?:https?:\/\/)?[\w.:/~[\]-]+)\/join\/([\w-]*)/i;
+const WEB_LINK_PATTERN = /((?:https?:\/\/|\b[\w-]+\.)[\w.:/~[\]-]+)\/join\/([\w-]*)/i;
 
 export function isSessionCode(code) {
   return CODE_PATTERN.test(code);

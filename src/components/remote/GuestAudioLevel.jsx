@@ -13,7 +13,7 @@ export const GuestAudioLevel = ({levelDb, isMuted}) =>
       </AppText>
     </View>
   ) : (
-    <LevelMeter name="Microphone" levelDb={levelDb ?? -Infinity} />
+    <LevelMeter name="Microphone" icon="microphone" levelDb={levelDb ?? -Infinity} />
   );
 
 const styles = StyleSheet.create({

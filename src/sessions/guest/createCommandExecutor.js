@@ -1,6 +1,6 @@
 import {isRunActive} from '../../live/runState';
 import {CodedError} from '../../utils/CodedError';
-import {createTaskQueue} from './createTaskQueue';
+import {createTaskQueue} from '../../utils/createTaskQueue';
 
 function isCaptureRequest({field, value}) {
   return (field === 'isStreaming' && value) || (field === 'micMuted' && !value);

@@ -1,6 +1,6 @@
+import {createTaskQueue} from '../../utils/createTaskQueue';
 import {getOwnerKey} from '../../utils/ownerKeys';
 import {parseVersionedJson, stringifyVersionedJson} from '../../utils/versionedJson';
-import {createTaskQueue} from './createTaskQueue';
 
 /**
  * Stores the membership `{session, profile, isControlTakenBack, keyPair, passphrases}`, with the

@@ -4,7 +4,7 @@ import {createStore} from '../../utils/createStore';
 import {getOwnerKey} from '../../utils/ownerKeys';
 import {parseVersionedJson, stringifyVersionedJson} from '../../utils/versionedJson';
 import {encryptPassphrases} from '../passphraseBox';
-import {isAwaitingPassphrases, isPassphraseMissing} from '../sessionPassphrases';
+import {hasMissingPassphrase, isAwaitingPassphrases} from '../sessionPassphrases';
 
 const RETRY_DELAY_MS = 5000;
 
@@ -25,7 +25,7 @@ export function createPassphraseSender({services, userId, api}) {
   let retryTimer = null;
 
   async function savePassphrases(sessionId, profile) {
-    if (isPassphraseMissing(profile)) {
+    if (hasMissingPassphrase(profile)) {
       throw new CodedError('PASSPHRASE_MISSING', `Profile ${profile.id} lacks a passphrase`);
     }
     const passphrases = getPassphrases(profile);
