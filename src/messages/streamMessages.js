@@ -1,12 +1,6 @@
-const CODEC_NAMES = {h264: 'H.264', hevc: 'HEVC'};
+import {formatAddress, formatCodec, formatFps} from '../utils/format';
 
-function describeAddress(endpoint) {
-  if (!endpoint) {
-    return 'the other side';
-  }
-  const {host, port} = endpoint;
-  return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`;
-}
+const describeAddress = endpoint => (endpoint ? formatAddress(endpoint) : 'the other side');
 
 const ERROR_TEXTS = {
   CONNECTION_LOST: () => ({
@@ -79,8 +73,8 @@ const ERROR_TEXTS = {
 const UNKNOWN_ERROR_TEXT = {title: 'The stream stopped', message: 'Retry to connect again.'};
 
 const FALLBACK_VALUE_FORMATTERS = {
-  codec: codec => CODEC_NAMES[codec],
-  fps: fps => `${fps} fps`,
+  codec: formatCodec,
+  fps: formatFps,
   resolution: resolution => resolution,
   bitrateKbps: bitrateKbps => `${bitrateKbps} kbps`,
 };

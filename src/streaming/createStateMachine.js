@@ -139,6 +139,7 @@ export function createStateMachine({engine, network, direction}) {
 
   return {
     runStore,
+    isRunning,
     disconnect,
     fail,
 

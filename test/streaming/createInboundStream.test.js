@@ -65,6 +65,27 @@ test('an unsupported codec is an error that names it', async () => {
   expect(getRun()).toMatchObject({lastError: 'UNSUPPORTED_CODEC', errorDetail: 'MPEG-2 video'});
 });
 
+test('video keeps playing beside unsupported audio', async () => {
+  const {startAndConnect, media, getRun} = createInboundFixture();
+  await startAndConnect();
+
+  media.callbacks.onUnsupportedCodec('MPEG audio');
+  await advanceTime(30000);
+
+  expect(getRun()).toMatchObject({state: 'live', unsupportedAudioCodec: 'MPEG audio'});
+});
+
+test('unsupported audio without video is an error', async () => {
+  const {startAndConnect, peer, media, getRun} = createInboundFixture();
+  peer.update({feed: {bitrateKbps: 128}});
+  await startAndConnect();
+
+  media.callbacks.onUnsupportedCodec('MPEG audio');
+  await advanceTime(30000);
+
+  expect(getRun()).toMatchObject({lastError: 'UNSUPPORTED_CODEC', errorDetail: 'MPEG audio'});
+});
+
 test('a decoder failure is an error', async () => {
   const {startAndConnect, media, getRun} = createInboundFixture();
   await startAndConnect();
