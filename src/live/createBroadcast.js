@@ -2,6 +2,7 @@ import {isPassphraseMissing} from '../streaming/connection/socketOptions';
 import {createOutboundStream} from '../streaming/createOutboundStream';
 import {CodedError} from '../utils/CodedError';
 import {createStore} from '../utils/createStore';
+import {createTaskQueue} from '../utils/createTaskQueue';
 import {createUuid} from '../utils/createUuid';
 import {bindConnectionAlert} from './bindConnectionAlert';
 import {bindRunResources} from './bindRunResources';
@@ -42,8 +43,8 @@ export function createBroadcast({
 }) {
   const {appState, engine, haptics, network} = services;
   const isDuplex = profile.mode === 'duplex';
+  const enqueue = createTaskQueue();
   let endpoints = {outbound: profile.outbound, inbound: profile.inbound};
-  let queueTail = Promise.resolve();
   let stopCount = 0;
   let isReleased = false;
 
@@ -58,12 +59,6 @@ export function createBroadcast({
   const microphone = createMicrophone({services, sender, store, runStore, mediaAccess, isDuplex});
   const capture = createCapture({services, sender, outbound, store});
   const returnFeed = isDuplex ? createReturnFeed({services, store}) : null;
-
-  function enqueue(task) {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => {});
-    return result;
-  }
 
   function isCameraAllowed() {
     return mediaAccess.isGranted() && appState.getSnapshot().isForeground;

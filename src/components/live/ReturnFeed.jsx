@@ -30,6 +30,13 @@ const Placeholder = ({icon, color, title, detail, children}) => (
 const ReturnStatus = ({inbound, endpoint, isInSession, onRetry}) => {
   const {run, status} = useRunStatus(inbound, endpoint);
 
+  if (run.state === 'live' && run.unsupportedAudioCodec) {
+    return (
+      <Caption color="warning" style={styles.footnote}>
+        No sound: needs AAC
+      </Caption>
+    );
+  }
   if (run.state === 'live') {
     return run.hasVideo ? null : (
       <Placeholder icon="headphones" color="success" title="Audio only">
@@ -86,6 +93,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.lg,
+    backgroundColor: darkColors.overlay,
+  },
+  footnote: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    padding: 2,
     backgroundColor: darkColors.overlay,
   },
   icon: {position: 'absolute', top: 6, right: spacing.sm},

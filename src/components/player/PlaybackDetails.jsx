@@ -2,13 +2,13 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {spacing} from '../../../assets/styles/layout';
 import {useStore} from '../../hooks/useStore';
 import {AppText} from '../AppText';
-import {AudioMeters} from '../AudioMeters';
 import {Button} from '../Button';
 import {Card} from '../Card';
+import {FeedAudioLevel} from './FeedAudioLevel';
 import {FeedDescription, PlaybackFigures, PlaybackGraph} from './PlaybackStats';
 
 export const PlaybackDetails = ({playback, source, onEditProfile}) => {
-  const {runStore, telemetryStore, receiver} = playback.inbound;
+  const {runStore, telemetryStore} = playback.inbound;
   const hasFailed = useStore(runStore, run => run.state === 'error');
 
   return (
@@ -36,7 +36,7 @@ export const PlaybackDetails = ({playback, source, onEditProfile}) => {
           <AppText variant="overline" color="secondaryText">
             Audio
           </AppText>
-          <AudioMeters source={receiver} />
+          <FeedAudioLevel inbound={playback.inbound} />
         </Card>
       </ScrollView>
       <View style={styles.actions}>

@@ -5,13 +5,13 @@ import {useOverlayPadding} from '../../hooks/useOverlayPadding';
 import {useRunStatus} from '../../hooks/useRunStatus';
 import {useServices} from '../../hooks/useServices';
 import {useStore} from '../../hooks/useStore';
-import {AudioMeters} from '../AudioMeters';
 import {Button} from '../Button';
 import {Chip} from '../Chip';
 import {IconButton} from '../IconButton';
 import {OverlayCard} from '../live/OverlayCard';
 import {StatusCard} from '../live/StatusCard';
 import {StateChip} from '../StateChip';
+import {FeedAudioLevel} from './FeedAudioLevel';
 import {PlaybackFigures} from './PlaybackStats';
 
 const AUDIO_ONLY_STATUS = {icon: 'headphones', tone: 'success', title: 'Audio only'};
@@ -80,7 +80,7 @@ export const PlaybackVideo = ({playback, source, isFullScreen, onToggleFullScree
                     telemetryStore={inbound.telemetryStore}
                     labelColor="overlayText"
                   />
-                  <AudioMeters source={inbound.receiver} />
+                  <FeedAudioLevel inbound={inbound} />
                 </OverlayCard>
               )}
               <View style={styles.buttons}>
