@@ -12,9 +12,7 @@ export function createFakeSessionServer() {
   let latestApiUser = null;
 
   async function callRoute(methodName, route, parameters) {
-    const intercept = interceptorsByMethod.get(methodName);
-    interceptorsByMethod.delete(methodName);
-    await intercept?.();
+    await interceptorsByMethod.get(methodName)?.();
     if (!state.isReachable) {
       throw new ApiError({code: 'NETWORK_ERROR'});
     }
@@ -59,11 +57,14 @@ export function createFakeSessionServer() {
     },
 
     failNextRequest(methodName, code) {
-      interceptorsByMethod.set(methodName, () => Promise.reject(new ApiError({code})));
+      interceptorsByMethod.set(methodName, () => {
+        interceptorsByMethod.delete(methodName);
+        throw new ApiError({code});
+      });
     },
 
-    /** Returns the function that lets the request continue. */
-    blockNextRequest(methodName) {
+    /** Returns the function that lets the requests continue. */
+    blockRequests(methodName) {
       let unblock;
       const unblocked = new Promise(resolve => (unblock = resolve));
       interceptorsByMethod.set(methodName, () => unblocked);
