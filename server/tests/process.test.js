@@ -1,10 +1,17 @@
+const {Sequelize} = require('sequelize');
 const {sequelize} = require('../src/config/database');
+const {parseConfig} = require('../src/config/parseConfig');
 const {ControlCommand} = require('../src/models');
 const {MINUTE_MS, getPastDate} = require('../src/utils/time');
 const {buildDiagnosticsRecord, buildProfile, generateEmail} = require('./support/builders');
 const {callApi} = require('./support/callApi');
 const {connectSocket} = require('./support/connectSocket');
-const {generateDatabaseUrl} = require('./support/databases');
+const {
+  createDatabase,
+  dropDatabase,
+  generateDatabaseUrl,
+  runSequelizeCli,
+} = require('./support/databases');
 const {
   connectParticipant,
   createGuest,
@@ -20,6 +27,64 @@ const {inbox} = require('./support/inbox');
 const {killProcesses, spawnServer} = require('./support/processes');
 
 afterEach(killProcesses);
+
+describe('configuration', () => {
+  const parseWith = overrides => parseConfig({...process.env, ...overrides});
+
+  test('names every missing variable', () => {
+    expect(() => parseConfig({})).toThrow(/DATABASE_URL.*SMTP_URL.*MAIL_FROM.*PUBLIC_URL.*PORT/);
+  });
+
+  test.each([
+    ['DATABASE_URL', 'mysql://localhost/cueline'],
+    ['SMTP_URL', 'localhost:25'],
+    ['MAIL_FROM', 'Cueline'],
+    ['PUBLIC_URL', 'cueline.example'],
+    ['PORT', '70000'],
+    ['REDIS_URL', 'localhost'],
+    ['HASH_SECRET', 'short'],
+  ])('refuses %s=%s', (name, value) => {
+    expect(() => parseWith({[name]: value})).toThrow(name);
+  });
+
+  test('drops a trailing slash from PUBLIC_URL', () => {
+    expect(parseWith({PUBLIC_URL: 'https://a.example/'}).publicUrl).toBe('https://a.example');
+  });
+
+  test.each([
+    ['', 0],
+    ['2', 2],
+    ['true', 1],
+    ['false', false],
+    ['10.0.0.0/8', '10.0.0.0/8'],
+  ])('reads TRUST_PROXY="%s" as %j', (value, expected) => {
+    expect(parseWith({TRUST_PROXY: value}).trustProxy).toBe(expected);
+  });
+});
+
+describe('after undoing every migration', () => {
+  const databaseUrl = generateDatabaseUrl();
+
+  beforeAll(async () => {
+    await createDatabase(databaseUrl, process.env.TEMPLATE_DATABASE_URL);
+    await runSequelizeCli(databaseUrl, 'db:migrate:undo:all');
+  });
+
+  afterAll(() => dropDatabase(databaseUrl));
+
+  test("only sequelize-cli's own table remains", async () => {
+    const connection = new Sequelize(databaseUrl, {logging: false});
+
+    const tableNames = await connection.getQueryInterface().showAllTables();
+
+    await connection.close();
+    expect(tableNames).toEqual(['SequelizeMeta']);
+  });
+
+  test('the server refuses to start, and names the remedy', async () => {
+    await expect(spawnServer({DATABASE_URL: databaseUrl})).rejects.toThrow('npm run db:migrate');
+  });
+});
 
 describe('start', () => {
   test('fails on invalid configuration', async () => {

@@ -2,12 +2,12 @@ const fs = require('node:fs');
 const path = require('node:path');
 const Ajv = require('ajv/dist/2020');
 const addFormats = require('ajv-formats');
-const YAML = require('yaml');
+const yaml = require('js-yaml');
 
 const DOCUMENT_PATH = path.join(__dirname, '../../openapi.yaml');
 
 function readOpenApiDocument() {
-  return YAML.parse(fs.readFileSync(DOCUMENT_PATH, 'utf8'));
+  return yaml.load(fs.readFileSync(DOCUMENT_PATH, 'utf8'));
 }
 
 const openApiDocument = readOpenApiDocument();

@@ -1,14 +1,14 @@
 const {once} = require('node:events');
-const {simpleParser} = require('mailparser');
+const {text: readText} = require('node:stream/consumers');
 const {SMTPServer} = require('smtp-server');
 
 /** A test may set `beforeAccept` to an async function that delays or refuses each mail. */
 const inbox = {mails: [], beforeAccept: null};
 
 async function receiveMail(stream, {mailFrom, rcptTo}) {
-  const {text} = await simpleParser(stream);
+  const [, code] = (await readText(stream)).match(/code is (\d+)/);
   await inbox.beforeAccept?.();
-  inbox.mails.push({from: mailFrom.address, to: rcptTo[0].address, code: text.match(/\d+/)[0]});
+  inbox.mails.push({from: mailFrom.address, to: rcptTo[0].address, code});
 }
 
 const smtpServer = new SMTPServer({
