@@ -1,3 +1,4 @@
+import {createTaskQueue} from '../../utils/createTaskQueue';
 import {createCameraSession} from './createCameraSession';
 import {probeCamera} from './probeCamera';
 
@@ -5,15 +6,9 @@ import {probeCamera} from './probeCamera';
 const PROBE_CALLBACKS = {onCodecFailure: () => {}, onAudioInterruption: () => {}};
 
 export function createCamera({visionCamera, getDevice, tuner, engine, platform}) {
-  let camerasByPosition = null;
-  let lastOperation = Promise.resolve();
-
   // Sessions share one queue, because releasing an Android session unbinds every camera.
-  function enqueue(operation) {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
-  }
+  const enqueue = createTaskQueue();
+  let camerasByPosition = null;
 
   async function probePosition(position, sender) {
     const device = await getDevice(position);
