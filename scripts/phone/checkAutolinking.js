@@ -21,9 +21,11 @@ export function findMissingLinks(config, packageNames) {
   });
 }
 
-/** Throws unless both platforms link every dependency that has native code. Returns their count. */
+/** Throws unless both platforms link every library that has native code. Returns their count. */
 export function checkAutolinking() {
-  const packageNames = Object.keys(dependencies).filter(hasNativeCode);
+  const packageNames = Object.keys(dependencies).filter(
+    packageName => packageName !== 'react-native' && hasNativeCode(packageName),
+  );
   const config = JSON.parse(runTool('npx', ['react-native', 'config']));
   const missingLinks = findMissingLinks(config, packageNames);
   if (missingLinks.length > 0) {
