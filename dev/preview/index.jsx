@@ -11,7 +11,7 @@ async function startApp(config) {
   const device = createSimulatedDevice();
   const services = createPreviewServices({
     device,
-    phoneName: query.get('phone') ?? config.phoneName ?? '1',
+    phoneName: (config.phoneNamePrefix ?? '') + (query.get('phone') ?? '1'),
     serverUrl: config.serverUrl,
     initialUrl: query.get('link'),
   });
