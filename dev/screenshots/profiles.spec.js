@@ -1,3 +1,4 @@
+import {swipeLeft} from '../../test/e2e/support/swipeLeft';
 import {captureState, expect, simulateDevice, test} from './support/fixtures';
 
 test('no profiles', async ({openPhone}) => {
@@ -21,11 +22,7 @@ test('saved profiles', async ({openPhone, sampleProfiles}) => {
   await expect(row).toBeVisible();
   await captureState(page, 'list');
 
-  const {x, y, width} = await row.boundingBox();
-  await page.mouse.move(x + width - 10, y + 6);
-  await page.mouse.down();
-  await page.mouse.move(x + 40, y + 6, {steps: 10});
-  await page.mouse.up();
+  await swipeLeft(row);
   await captureState(page, 'swiped-row');
 
   await page.getByRole('button', {name: 'Delete'}).click();

@@ -52,7 +52,7 @@ export const CodeInput = ({label, value, length, error, ...inputProps}) => {
 
 const createStyles = colors =>
   StyleSheet.create({
-    field: {gap: spacing.md},
+    field: {gap: spacing.md, marginVertical: spacing.xs},
     cells: {flexDirection: 'row', gap: spacing.sm},
     cell: {
       flex: 1,

@@ -4,14 +4,14 @@ import {Icon} from './Icon';
 import {TONES} from './tones';
 
 /** A short message beside the control that it concerns. Renders nothing without a `message`. */
-export const InlineMessage = ({message, tone = 'error', icon = TONES[tone].icon}) => {
+export const InlineMessage = ({message, tone = 'error', icon = TONES[tone].icon, style}) => {
   if (!message) {
     return null;
   }
   const {color} = TONES[tone];
   const isError = tone === 'error';
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <Icon name={icon} size={15} color={color} style={styles.icon} />
       <AppText
         role={isError ? 'alert' : undefined}

@@ -9,7 +9,10 @@ import {createFieldStyles} from './fieldStyles';
 import {Icon} from './Icon';
 import {InlineMessage} from './InlineMessage';
 
-/** `unit` is text and `action` is an IconButton, both at the trailing edge. Other props reach TextInput. */
+/**
+ * `unit` is text and `action` is an IconButton, both at the trailing edge. A field too narrow for
+ * its error sets `hasExternalError`, and its parent shows the text. Other props reach TextInput.
+ */
 export const TextField = ({
   label,
   icon,
@@ -17,6 +20,7 @@ export const TextField = ({
   action,
   hint,
   error,
+  hasExternalError,
   onBlur,
   style,
   ...inputProps
@@ -60,7 +64,7 @@ export const TextField = ({
         )}
         {action && <View style={styles.action}>{action}</View>}
       </View>
-      <InlineMessage message={error} />
+      {!hasExternalError && <InlineMessage message={error} />}
       {hint && !error && (
         <AppText variant="caption" color="secondaryText">
           {hint}

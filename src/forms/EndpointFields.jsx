@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../components/Button';
 import {Card} from '../components/Card';
 import {FieldRow} from '../components/FieldRow';
@@ -39,6 +40,8 @@ export const EndpointFields = ({form, endpointName, title, labelPrefix}) => {
     'aria-label': getAccessibleName(label),
     ...form.getTextProps(`${endpointName}.${field}`),
   });
+  const hostProps = getTextProps('host', 'Host');
+  const portProps = getTextProps('port', 'Port');
 
   return (
     <>
@@ -66,12 +69,15 @@ export const EndpointFields = ({form, endpointName, title, labelPrefix}) => {
         )}
         <FieldRow weights={[2, 1]}>
           <TextField
-            placeholder={isListener ? '0.0.0.0' : 'Name or IP address'}
+            placeholder={isListener ? '0.0.0.0' : 'Name or IP'}
             inputMode="url"
-            {...getTextProps('host', 'Host')}
+            hasExternalError
+            {...hostProps}
           />
-          <TextField inputMode="numeric" {...getTextProps('port', 'Port')} />
+          <TextField inputMode="numeric" hasExternalError {...portProps} />
         </FieldRow>
+        <InlineMessage message={hostProps.error} />
+        <InlineMessage message={portProps.error} style={styles.portError} />
         <SegmentedControl
           label={getAccessibleName('Call mode')}
           options={CALL_MODE_OPTIONS}
@@ -103,3 +109,7 @@ export const EndpointFields = ({form, endpointName, title, labelPrefix}) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  portError: {alignSelf: 'flex-end', marginTop: -6},
+});

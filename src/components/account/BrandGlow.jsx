@@ -8,7 +8,7 @@ export const BrandGlow = () => {
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
         <Defs>
-          <RadialGradient id="brandGlow" cx="50%" cy="22%" rx="95%" ry="48%">
+          <RadialGradient id="brandGlow" cx="50%" cy="22%" r="65%">
             <Stop offset="0" stopColor={colors.gradientEnd} stopOpacity={isDark ? 0.26 : 0.14} />
             <Stop offset="1" stopColor={colors.gradientEnd} stopOpacity={0} />
           </RadialGradient>

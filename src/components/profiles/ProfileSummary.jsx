@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../../../assets/styles/layout';
 import {formatAddress, formatMode, getVideoLabels} from '../../utils/format';
 import {AppText} from '../AppText';
@@ -6,15 +6,17 @@ import {IconTile} from '../IconTile';
 import {Tag} from '../Tag';
 
 const MODE_ICONS = {streamer: 'access-point', duplex: 'swap-vertical', player: 'play'};
+const MIN_WIDTH_WITH_ICON = 360;
 
 /** A profile's icon, name, address and format, for any row that lists it. */
 export const ProfileSummary = ({profile}) => {
   const {name, mode, outbound, inbound, video} = profile;
+  const {width} = useWindowDimensions();
   const endpoint = outbound ?? inbound;
   const labels = outbound ? getVideoLabels(video) : [`${endpoint.latencyMs} ms`];
   return (
     <View style={styles.summary}>
-      <IconTile icon={MODE_ICONS[mode]} />
+      {width >= MIN_WIDTH_WITH_ICON && <IconTile icon={MODE_ICONS[mode]} />}
       <View style={styles.texts}>
         <AppText variant="heading" numberOfLines={2}>
           {name}
