@@ -7,7 +7,7 @@ import {isIdrAccessUnit} from '../../mpegts/framing';
 
 const CLIP_PATH = path.join(__dirname, 'studio.m2t');
 const CLIP_DURATION_US = 3200000;
-const SEND_INTERVAL_MS = 20;
+const SEND_INTERVAL_MS = 40;
 
 /** Loops the tracks in `codecs` in real time, with rising timestamps. Returns the stop function. */
 export function playStudioClip(codecs, onData) {

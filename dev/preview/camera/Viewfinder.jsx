@@ -2,9 +2,10 @@ import {useEffect, useRef} from 'react';
 import {View, useWindowDimensions} from 'react-native';
 
 import {FRAME_SIZES} from '../../../src/profiles/profileOptions';
-import {REPAINT_INTERVAL_MS} from '../repaintInterval';
+import {throttleRepaint} from '../throttleRepaint';
 
 const {width: LONG_SIDE, height: SHORT_SIDE} = FRAME_SIZES['480p'];
+const REPAINT_INTERVAL_MS = 33;
 
 /** Covers its bounds with the 16:9 picture that `drawFrame(context)` paints. */
 export const Viewfinder = ({drawFrame, position, testID, style}) => {
@@ -14,7 +15,7 @@ export const Viewfinder = ({drawFrame, position, testID, style}) => {
 
   useEffect(() => {
     const context = canvasRef.current.getContext('2d', {alpha: false});
-    const timer = setInterval(() => drawFrame(context), REPAINT_INTERVAL_MS);
+    const timer = setInterval(throttleRepaint(drawFrame), REPAINT_INTERVAL_MS, context);
     context.canvas.width = isPortrait ? SHORT_SIDE : LONG_SIDE;
     context.canvas.height = isPortrait ? LONG_SIDE : SHORT_SIDE;
     drawFrame(context);

@@ -4,7 +4,7 @@ import {createLevelMeter} from './createLevelMeter';
 import {SAMPLE_RATE, openMicrophone} from './openMicrophone';
 import {startFrameClock} from './startFrameClock';
 
-const FRAME_DURATION_MS = 20;
+const FRAME_DURATION_MS = 40;
 const FRAME_SAMPLE_COUNT = (SAMPLE_RATE * FRAME_DURATION_MS) / 1000;
 const STEREO_FORMAT = {sampleRate: SAMPLE_RATE, numberOfChannels: 2};
 
@@ -67,7 +67,12 @@ export function createAudioInput({isSilenced, onFrame, onError}) {
     startEncoder({bitrateKbps}) {
       closeCodec(encoder);
       encoder = new AudioEncoder({output: handleChunk, error: onError});
-      encoder.configure({...STEREO_FORMAT, codec: 'opus', bitrate: bitrateKbps * 1000});
+      encoder.configure({
+        ...STEREO_FORMAT,
+        codec: 'opus',
+        bitrate: bitrateKbps * 1000,
+        opus: {frameDuration: FRAME_DURATION_MS * 1000},
+      });
       updateClock();
     },
 

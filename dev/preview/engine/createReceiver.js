@@ -1,7 +1,7 @@
 import {createDemuxer} from '../../mpegts/createDemuxer';
 import {VIDEO_CODECS} from '../../mpegts/format';
 import {isIdrAccessUnit} from '../../mpegts/framing';
-import {REPAINT_INTERVAL_MS} from '../repaintInterval';
+import {throttleRepaint} from '../throttleRepaint';
 import {closeCodec} from './closeCodec';
 import {createAudioOutput} from './createAudioOutput';
 
@@ -19,7 +19,6 @@ export function createReceiver({onFirstFrame, onUnsupportedCodec}) {
   let demuxer = null;
   let videoDecoder = null;
   let hasReportedFirstFrame = false;
-  let nextPaintAtMs = 0;
   let isMuted = false;
 
   const audioOutput = createAudioOutput({
@@ -46,19 +45,16 @@ export function createReceiver({onFirstFrame, onUnsupportedCodec}) {
     }
   }
 
-  function paintFrame(frame, width, height) {
+  const paintFrame = throttleRepaint(({frame, width, height}) => {
     if (canvas.width !== width || canvas.height !== height) {
       Object.assign(canvas, {width, height});
     }
     context.drawImage(frame, 0, 0);
-    nextPaintAtMs = performance.now() + REPAINT_INTERVAL_MS;
-  }
+  });
 
   function handleVideoFrame(frame) {
     const {displayWidth: width, displayHeight: height} = frame;
-    if (performance.now() >= nextPaintAtMs) {
-      paintFrame(frame, width, height);
-    }
+    paintFrame({frame, width, height});
     frame.close();
     Object.assign(stats, {
       decodedFrameCount: stats.decodedFrameCount + 1,

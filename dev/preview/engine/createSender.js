@@ -14,11 +14,12 @@ export function createSender(hardware, {onCodecFailure, onAudioInterruption}) {
   let isAwaitingKeyframe = true;
   let isMuted = false;
   let isBlackVideo = false;
+  let isInterrupted = false;
   let unsubscribeFromCalls = null;
 
   const onError = error => onCodecFailure(error.message);
   const audioInput = createAudioInput({
-    isSilenced: () => isMuted || hardware.getSnapshot().isInPhoneCall,
+    isSilenced: () => isMuted || isInterrupted,
     onFrame: sendFrame,
     onError,
   });
@@ -64,9 +65,10 @@ export function createSender(hardware, {onCodecFailure, onAudioInterruption}) {
     });
   }
 
-  function reportPhoneCall({isInPhoneCall}, previous) {
-    if (isInPhoneCall !== previous.isInPhoneCall) {
-      onAudioInterruption(isInPhoneCall);
+  function reportPhoneCall({isInPhoneCall}) {
+    if (isInPhoneCall !== isInterrupted) {
+      isInterrupted = isInPhoneCall;
+      onAudioInterruption(isInterrupted);
     }
   }
 
@@ -79,7 +81,10 @@ export function createSender(hardware, {onCodecFailure, onAudioInterruption}) {
     setMicrophoneEnabled(isEnabled) {
       audioInput.setMicrophoneEnabled(isEnabled);
       unsubscribeFromCalls?.();
-      unsubscribeFromCalls = isEnabled ? hardware.subscribe(reportPhoneCall) : null;
+      if (isEnabled) {
+        unsubscribeFromCalls = hardware.subscribe(reportPhoneCall);
+        queueMicrotask(() => reportPhoneCall(hardware.getSnapshot()));
+      }
     },
     async start(video, audio) {
       stats = {encodedFrameCount: 0, skippedFrameCount: 0};

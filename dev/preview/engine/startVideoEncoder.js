@@ -1,4 +1,5 @@
 import {encodeAccessUnit} from '../../mpegts/framing';
+import {throttleRepaint} from '../throttleRepaint';
 import {closeCodec} from './closeCodec';
 import {startFrameClock} from './startFrameClock';
 
@@ -14,6 +15,7 @@ export function startVideoEncoder({video, drawFrame, shouldSkipFrame, onFrame, o
   const scale = MAX_CANVAS_SIZE / Math.max(width, height);
   const canvas = new OffscreenCanvas(Math.round(width * scale), Math.round(height * scale));
   const context = canvas.getContext('2d', {alpha: false, willReadFrequently: true});
+  const repaintCanvas = throttleRepaint(drawFrame);
   const encoder = new VideoEncoder({output: handleChunk, error: onError});
   let bytesPerFrame = 0;
   let unusedByteCount = 0;
@@ -52,7 +54,7 @@ export function startVideoEncoder({video, drawFrame, shouldSkipFrame, onFrame, o
     if (keyFrame) {
       nextKeyframeUs = timestampUs + keyframeSec * 1e6;
     }
-    drawFrame(context);
+    repaintCanvas(context);
     const frame = new VideoFrame(canvas, {timestamp: timestampUs});
     encoder.encode(frame, {keyFrame});
     frame.close();
