@@ -50,10 +50,14 @@ test('a request whose connection is dropped in mid-query gets 503', async () => 
 describe('while the database is unreachable', () => {
   beforeEach(startOutage);
 
-  test.each(['GET /health', 'GET /me'])('%s gets 503', async route => {
-    const caller = route === 'GET /me' ? host : {};
+  test('the health check gets 503', async () => {
+    expect(await callApi({}, 'GET /health')).toMatchObject(
+      buildRefusal(503, 'SERVICE_UNAVAILABLE'),
+    );
+  });
 
-    expect(await callApi(caller, route)).toMatchObject(buildRefusal(503, 'SERVICE_UNAVAILABLE'));
+  test('a valid token gets 503, not 401', async () => {
+    expect(await callApi(host, 'GET /me')).toMatchObject(buildRefusal(503, 'SERVICE_UNAVAILABLE'));
   });
 
   test('a command is refused', async () => {

@@ -34,12 +34,12 @@ describe('requests', () => {
     expect(response).toMatchObject(buildRefusal(400, 'INVALID_REQUEST'));
   });
 
-  test.each(['GET /', 'GET /unknown'])('%s gets 404', async route => {
+  test.each(['GET /', 'GET /unknown', 'POST /join/K7M2QX'])('%s gets 404', async route => {
     expect(await callApi({}, route)).toMatchObject(buildRefusal(404, 'NOT_FOUND'));
   });
 
   test('an unknown method gets 405', async () => {
-    expect(await callApi({}, 'PUT /health')).toMatchObject(buildRefusal(405, 'METHOD_NOT_ALLOWED'));
+    expect(await callApi({}, 'PUT /me')).toMatchObject(buildRefusal(405, 'METHOD_NOT_ALLOWED'));
   });
 
   test('a form body gets 415', async () => {

@@ -9,6 +9,10 @@ test('GET /health answers ok', async () => {
   expect((await callApi({}, 'GET /health')).body).toEqual({status: 'ok'});
 });
 
+test.each(['/health', '/join/K7M2QX'])('HEAD %s answers 200', async path => {
+  expect((await supertest(defaultServer.url).head(path)).status).toBe(200);
+});
+
 test('responses carry security headers and are not cached', async () => {
   expect((await callApi({}, 'GET /health')).headers).toMatchObject({
     'cache-control': 'no-store',

@@ -6,6 +6,7 @@ const sessionController = require('../controllers/sessionController');
 const userController = require('../controllers/userController');
 const {limitByAddress} = require('../middlewares/limitByAddress');
 const {rateLimits} = require('../services/rateLimits');
+const {ApiError} = require('../utils/ApiError');
 
 /** PostgreSQL ignores the case of a UUID; room names and comparisons in JavaScript do not. */
 function normalizeUuid(request, response, next, uuid, parameterName) {
@@ -53,5 +54,9 @@ router.post(
 );
 router.get('/health', publicController.getHealth);
 router.get('/join/:code', publicController.getInvitePage);
+
+router.use(request => {
+  throw new ApiError('NOT_FOUND', `No route for ${request.method} ${request.path}`);
+});
 
 module.exports = {router};

@@ -1,6 +1,6 @@
+const {logger} = require('../config/logger');
 const {rateLimits} = require('../services/rateLimits');
 const {findAccessToken, isTokenRevoked} = require('../services/tokenService');
-const {logger} = require('../config/logger');
 
 /** A client retries after a closed transport, but not after a refusal or a disconnect packet. */
 function closeForRetry(socket, error) {
