@@ -31,12 +31,12 @@ function getKotlinTestJars() {
   const {stderr} = spawnSync('kotlinc', ['-J-XshowSettings:properties', '-version'], {
     encoding: 'utf8',
   });
-  const homeDirectory = /kotlin\.home = (.+)/.exec(stderr)?.[1];
-  if (!homeDirectory) {
-    throw new Error(`kotlinc did not report kotlin.home: ${stderr}`);
+  const launcherJar = /java\.class\.path = (.+)/.exec(stderr)?.[1];
+  if (!launcherJar) {
+    throw new Error(`kotlinc did not report java.class.path: ${stderr}`);
   }
   return ['kotlin-test.jar', 'kotlin-test-junit.jar'].map(jarName =>
-    path.join(homeDirectory, 'lib', jarName),
+    path.join(path.dirname(launcherJar), jarName),
   );
 }
 
