@@ -1,14 +1,12 @@
 import {
-  ADAPTATION_FLAG,
   CLOCK_TICKS_PER_US,
   HEADER_BYTE_COUNT,
+  HEADER_FLAGS,
   OPUS_FORMAT_IDENTIFIER,
   PACKET_BYTE_COUNT,
   PAT_PID,
-  PAYLOAD_FLAG,
   STREAM_TYPES,
   SYNC_BYTE,
-  UNIT_START_FLAG,
   concatBytes,
 } from './format';
 
@@ -31,8 +29,8 @@ export function createDemuxer(onFrame) {
 
   function handlePacket(packet) {
     const pid = readPid(packet, 1);
-    const isUnitStart = Boolean(packet[1] & UNIT_START_FLAG);
-    const adaptationByteCount = packet[3] & ADAPTATION_FLAG ? packet[4] + 1 : 0;
+    const isUnitStart = Boolean(packet[1] & HEADER_FLAGS.unitStart);
+    const adaptationByteCount = packet[3] & HEADER_FLAGS.adaptation ? packet[4] + 1 : 0;
     const payload = packet.subarray(HEADER_BYTE_COUNT + adaptationByteCount);
     if (pid === PAT_PID && isUnitStart) {
       pmtPid = findPmtPid(getSectionContent(payload));
@@ -92,7 +90,7 @@ export function createDemuxer(onFrame) {
     pushBytes(bytes) {
       for (let end = PACKET_BYTE_COUNT; end <= bytes.length; end += PACKET_BYTE_COUNT) {
         const packet = bytes.subarray(end - PACKET_BYTE_COUNT, end);
-        if (packet[0] === SYNC_BYTE && packet[3] & PAYLOAD_FLAG) {
+        if (packet[0] === SYNC_BYTE && packet[3] & HEADER_FLAGS.payload) {
           handlePacket(packet);
         }
       }

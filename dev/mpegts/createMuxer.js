@@ -1,14 +1,12 @@
 import {
-  ADAPTATION_FLAG,
   CLOCK_TICKS_PER_US,
   HEADER_BYTE_COUNT,
+  HEADER_FLAGS,
   OPUS_FORMAT_IDENTIFIER,
   PACKET_BYTE_COUNT,
   PAT_PID,
-  PAYLOAD_FLAG,
   STREAM_TYPES,
   SYNC_BYTE,
-  UNIT_START_FLAG,
   VIDEO_CODECS,
   concatBytes,
 } from './format';
@@ -40,12 +38,12 @@ export function createMuxer(codecs) {
     continuityCountersByPid.set(pid, (counter + 1) & 0x0f);
     const adaptationByteCount = BODY_BYTE_COUNT - payload.length;
     const packet = new Uint8Array(PACKET_BYTE_COUNT).fill(0xff);
-    packet.set([SYNC_BYTE, ...encodeUint16(pid), PAYLOAD_FLAG | counter]);
+    packet.set([SYNC_BYTE, ...encodeUint16(pid), HEADER_FLAGS.payload | counter]);
     if (isUnitStart) {
-      packet[1] |= UNIT_START_FLAG;
+      packet[1] |= HEADER_FLAGS.unitStart;
     }
     if (adaptationByteCount > 0) {
-      packet[3] |= ADAPTATION_FLAG;
+      packet[3] |= HEADER_FLAGS.adaptation;
       packet.set([adaptationByteCount - 1, ...(adaptationFields ?? [0])], HEADER_BYTE_COUNT);
     }
     packet.set(payload, HEADER_BYTE_COUNT + adaptationByteCount);

@@ -3,9 +3,7 @@ export const HEADER_BYTE_COUNT = 4;
 export const SYNC_BYTE = 0x47;
 export const PAT_PID = 0;
 
-export const UNIT_START_FLAG = 0x40;
-export const ADAPTATION_FLAG = 0x20;
-export const PAYLOAD_FLAG = 0x10;
+export const HEADER_FLAGS = {unitStart: 0x40, adaptation: 0x20, payload: 0x10};
 
 export const CLOCK_TICKS_PER_US = 0.09;
 

@@ -1,5 +1,6 @@
 import {EventEmitter} from 'node:events';
 
+import {buildConnectionStats} from '../../../test/fakes/engine/buildConnectionStats';
 import {createSendBuffer} from './createSendBuffer';
 import {applyKeystream} from './encryption';
 import {
@@ -25,20 +26,6 @@ const RTT_SMOOTHING_FACTOR = 1 / 8;
 /** libsrt's byte counters include the IPv4, UDP and SRT headers. */
 const PACKET_OVERHEAD_BYTE_COUNT = 44;
 
-const INITIAL_COUNTERS = {
-  sentByteCount: 0,
-  sentPacketCount: 0,
-  retransmittedPacketCount: 0,
-  retransmittedByteCount: 0,
-  sendLossPacketCount: 0,
-  sendDropPacketCount: 0,
-  receivedAckCount: 0,
-  receivedByteCount: 0,
-  receivedPacketCount: 0,
-  receiveLossPacketCount: 0,
-  receiveDropPacketCount: 0,
-};
-
 /**
  * Returns one side of an established connection, which emits `data` (payload) and `close`.
  * It delivers packets on arrival and never retransmits, so each lost packet is also a dropped one.
@@ -53,7 +40,7 @@ export function createConnection({
   isAckSuppressed = () => false,
 }) {
   const emitter = new EventEmitter();
-  const counters = {...INITIAL_COUNTERS};
+  const counters = buildConnectionStats(latencies);
   const sendBuffer = createSendBuffer();
   const openedAtMs = performance.now();
   const ackTimesByNumber = new Map();
@@ -177,7 +164,6 @@ export function createConnection({
     getStats: () => ({
       ...counters,
       ...sendBuffer.getStats(),
-      ...latencies,
       rttMs: rttMs ?? INITIAL_RTT_MS,
     }),
 

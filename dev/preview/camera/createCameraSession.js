@@ -21,7 +21,7 @@ const DEFAULT_CONTROLS = {
 export function createCameraSession(sender) {
   const store = createStore({position: null, isActive: false, ...DEFAULT_CONTROLS});
   const output = sender.createCameraOutput();
-  const video = Object.assign(document.createElement('video'), {muted: true, autoplay: true});
+  const video = Object.assign(document.createElement('video'), {muted: true});
   let releaseCamera = null;
 
   function drawFrame(context) {
@@ -46,6 +46,8 @@ export function createCameraSession(sender) {
     if (isActive) {
       releaseCamera ??= openUserMedia({video: true}, stream => {
         video.srcObject = stream;
+        // `play()` rejects when the session stops before the first frame.
+        video.play().catch(() => {});
       });
     } else {
       releaseCamera?.();

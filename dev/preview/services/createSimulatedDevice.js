@@ -1,19 +1,11 @@
 import {FRAME_RATES} from '../../../src/profiles/profileOptions';
 import {createStore} from '../../../src/utils/createStore';
+import {buildCameraCapabilities} from '../../../test/fakes/createFakeCamera';
 
 const ONLINE_NETWORK = {isOnline: true, networkId: 'loopback', ipAddress: '127.0.0.1'};
 const OFFLINE_NETWORK = {isOnline: false, networkId: null, ipAddress: null};
 
-const BACK_CAMERA = {
-  frameRatesByResolution: {'480p': FRAME_RATES, '720p': FRAME_RATES, '1080p': FRAME_RATES},
-  exposureBiasRange: {min: -2, max: 2},
-  supportsFocus: true,
-  whiteBalanceModes: ['auto', 'locked', 'manual'],
-  isKelvinApproximate: false,
-  zoomRange: {min: 1, max: 8},
-  hasTorch: true,
-};
-
+const BACK_CAMERA = buildCameraCapabilities();
 const FRONT_CAMERA = {
   ...BACK_CAMERA,
   frameRatesByResolution: {'480p': FRAME_RATES, '720p': FRAME_RATES, '1080p': [15, 25, 30]},
