@@ -11,10 +11,13 @@ export function usePictureInPicture() {
   const [bounds, setBounds] = useState(null);
   const [corner, setCorner] = useState(DEFAULT_PIP_CORNER);
   const [isSwapped, setIsSwapped] = useState(false);
-  const frame = useMemo(
-    () => bounds && getPipFrame(bounds, getPipSize(windowSize, isSwapped), corner),
-    [bounds, windowSize, isSwapped, corner],
-  );
+  const frame = useMemo(() => {
+    if (!bounds) {
+      return null;
+    }
+    const size = getPipSize({windowSize, isCamera: isSwapped, maxHeight: bounds.height});
+    return getPipFrame(bounds, size, corner);
+  }, [bounds, windowSize, isSwapped, corner]);
 
   return {
     corner,

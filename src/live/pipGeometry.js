@@ -1,20 +1,26 @@
+import {clampToRange} from './cameraState';
+
 const ASPECT_RATIO = 16 / 9;
 const MAX_LONG_SIDE = 168;
 const LONG_SIDE_PER_WINDOW_SIDE = 0.45;
 
 export const DEFAULT_PIP_CORNER = {isTop: true, isLeft: false};
 
-/** Returns the size of the picture-in-picture. The camera's picture follows the window's shape. */
-export function getPipSize(windowSize, isCamera) {
-  const {width, height} = windowSize;
+/**
+ * Returns the size of the picture-in-picture. The camera's picture is upright in a portrait window,
+ * and then shrinks towards `maxHeight`.
+ */
+export function getPipSize({windowSize: {width, height}, isCamera, maxHeight}) {
   const longSide = Math.min(
     MAX_LONG_SIDE,
     Math.round(Math.min(width, height) * LONG_SIDE_PER_WINDOW_SIDE),
   );
   const shortSide = Math.round(longSide / ASPECT_RATIO);
-  return isCamera && height >= width
-    ? {width: shortSide, height: longSide}
-    : {width: longSide, height: shortSide};
+  if (!isCamera || width > height) {
+    return {width: longSide, height: shortSide};
+  }
+  const uprightHeight = clampToRange(maxHeight, {min: shortSide, max: longSide});
+  return {width: Math.round(uprightHeight / ASPECT_RATIO), height: uprightHeight};
 }
 
 /** Returns the rectangle of `size` in `corner` of the rectangle `bounds`. */

@@ -13,6 +13,13 @@ export const ControlHeader = ({label, children}) => (
 );
 
 const styles = StyleSheet.create({
-  header: {minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  header: {
+    minHeight: 28,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   label: {flexGrow: 1},
 });

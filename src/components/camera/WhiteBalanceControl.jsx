@@ -59,5 +59,5 @@ export const WhiteBalanceControl = ({
 };
 
 const styles = StyleSheet.create({
-  temperature: {marginTop: spacing.md},
+  temperature: {marginTop: spacing.sm},
 });

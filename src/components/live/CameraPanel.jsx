@@ -2,6 +2,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {darkColors} from '../../../assets/styles/colors';
 import {radii, spacing} from '../../../assets/styles/layout';
 import {useIsLandscape} from '../../hooks/useIsLandscape';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useOverlayPadding} from '../../hooks/useOverlayPadding';
 import {useStore} from '../../hooks/useStore';
 import {useStreamAction} from '../../hooks/useStreamAction';
@@ -27,6 +28,7 @@ const ToggleButton = ({isChecked, ...buttonProps}) => (
 export const CameraPanel = ({broadcast, actions, isStartBlocked, onClose}) => {
   const {changeSetting} = actions;
   const isLandscape = useIsLandscape();
+  const isShortWindow = useIsShortWindow();
   const {paddingRight, paddingBottom} = useOverlayPadding();
   const {isStart, ...streamButtonProps} = useStreamAction({broadcast, actions, isStartBlocked});
   const {camera, capabilities, isReady} = useStore(broadcast.store);
@@ -37,16 +39,20 @@ export const CameraPanel = ({broadcast, actions, isStartBlocked, onClose}) => {
   return (
     <View style={[styles.panel, isLandscape ? sideStyle : styles.bottomPanel, {paddingBottom}]}>
       <View style={styles.header}>
-        <View style={styles.titles}>
-          <AppText role="heading" variant="heading" isCompact>
-            Camera
-          </AppText>
-          <AppText variant="caption" color="secondaryText" isCompact>
-            {capabilities.supportsFocus
-              ? 'Tap the picture to focus, hold to lock'
-              : 'This camera has a fixed focus'}
-          </AppText>
-        </View>
+        <ToggleButton
+          label={isFocusLocked ? 'Focus locked' : 'Lock focus'}
+          icon={isFocusLocked ? 'lock' : 'lock-open-variant-outline'}
+          isChecked={isFocusLocked}
+          disabled={!isReady || !capabilities.supportsFocus}
+          onPress={() => changeSetting('focusMode', isFocusLocked ? 'auto' : 'locked')}
+        />
+        <ToggleButton
+          label="Torch"
+          icon={camera.isTorchEnabled ? 'flashlight' : 'flashlight-off'}
+          isChecked={camera.isTorchEnabled}
+          disabled={!isReady || !capabilities.hasTorch}
+          onPress={() => changeSetting('isTorchEnabled', !camera.isTorchEnabled)}
+        />
         <IconButton
           icon={isLandscape ? 'chevron-right' : 'chevron-down'}
           label="Hide camera settings"
@@ -54,38 +60,33 @@ export const CameraPanel = ({broadcast, actions, isStartBlocked, onClose}) => {
         />
       </View>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.controls}>
-        <View style={styles.toggles}>
-          <ToggleButton
-            label={isFocusLocked ? 'Focus locked' : 'Lock focus'}
-            icon={isFocusLocked ? 'lock' : 'lock-open-variant-outline'}
-            isChecked={isFocusLocked}
-            disabled={!isReady || !capabilities.supportsFocus}
-            onPress={() => changeSetting('focusMode', isFocusLocked ? 'auto' : 'locked')}
-          />
-          <ToggleButton
-            label="Torch"
-            icon={camera.isTorchEnabled ? 'flashlight' : 'flashlight-off'}
-            isChecked={camera.isTorchEnabled}
-            disabled={!isReady || !capabilities.hasTorch}
-            onPress={() => changeSetting('isTorchEnabled', !camera.isTorchEnabled)}
-          />
+        {capabilities.supportsFocus && (
+          <AppText variant="caption" color="secondaryText" isCompact>
+            Tap the picture to focus. Hold to lock.
+          </AppText>
+        )}
+        <View style={styles.sliders}>
+          <View style={styles.slider}>
+            <ExposureControl
+              {...controlProps}
+              value={camera.exposureBias}
+              onChange={value => changeSetting('exposureBias', value)}
+            />
+          </View>
+          <View style={styles.slider}>
+            <ZoomControl
+              {...controlProps}
+              value={camera.zoomFactor}
+              onChange={value => changeSetting('zoomFactor', value)}
+            />
+          </View>
         </View>
-        <ExposureControl
-          {...controlProps}
-          value={camera.exposureBias}
-          onChange={value => changeSetting('exposureBias', value)}
-        />
-        <ZoomControl
-          {...controlProps}
-          value={camera.zoomFactor}
-          onChange={value => changeSetting('zoomFactor', value)}
-        />
         <WhiteBalanceControl {...controlProps} value={camera} onChange={changeSetting} />
       </ScrollView>
       <Button
         {...streamButtonProps}
         variant={isStart ? 'primary' : 'live'}
-        isSmall={isLandscape}
+        isSmall={isShortWindow}
         style={styles.streamButton}
       />
     </View>
@@ -94,17 +95,17 @@ export const CameraPanel = ({broadcast, actions, isStartBlocked, onClose}) => {
 
 const styles = StyleSheet.create({
   panel: {
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingTop: spacing.md,
     borderTopLeftRadius: radii.sheet,
     backgroundColor: darkColors.background,
   },
-  bottomPanel: {maxHeight: '62%', borderTopRightRadius: radii.sheet},
-  sidePanel: {width: '48%', maxWidth: 380, borderBottomLeftRadius: radii.sheet},
-  header: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg},
-  titles: {flex: 1},
+  bottomPanel: {maxHeight: '66%', borderTopRightRadius: radii.sheet},
+  sidePanel: {width: '45%', minWidth: 310, maxWidth: 380, borderBottomLeftRadius: radii.sheet},
+  header: {flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg},
+  toggle: {flexGrow: 1, flexShrink: 1},
   controls: {paddingHorizontal: spacing.lg},
-  toggles: {flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.md},
-  toggle: {flexGrow: 1},
+  sliders: {flexDirection: 'row', gap: spacing.lg, marginTop: spacing.sm},
+  slider: {flex: 1},
   streamButton: {marginHorizontal: spacing.lg},
 });

@@ -7,17 +7,24 @@ import {
   usePinchGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import {darkColors} from '../../../assets/styles/colors';
 import {useServices} from '../../hooks/useServices';
 import {useStore} from '../../hooks/useStore';
 import {clampToRange} from '../../live/cameraState';
 import {toFocusPoint, toViewPoint} from '../../live/focusGeometry';
 import {FocusIndicator} from './FocusIndicator';
 
+/** These dim the preview, so that being off air shows at a glance. */
+const INTERRUPTED_STATES = ['reconnecting', 'error'];
+
 /** While it fills the window, a tap focuses, a long press also locks the focus, and a pinch zooms. */
 export const CameraPreview = ({broadcast, actions: {changeSetting}, isPip = false}) => {
   const {CameraView} = useServices();
   const {width, height} = useWindowDimensions();
   const {camera, capabilities, isReady} = useStore(broadcast.store);
+  const isInterrupted = useStore(broadcast.outbound.runStore, run =>
+    INTERRUPTED_STATES.includes(run.state),
+  );
   const initialZoomFactorRef = useRef(camera.zoomFactor);
   const preview = {width, height, isMirrored: camera.position === 'front'};
   const isInteractive = isReady && !isPip;
@@ -61,7 +68,7 @@ export const CameraPreview = ({broadcast, actions: {changeSetting}, isPip = fals
           accessible
           role="img"
           aria-label={`Preview of the ${camera.position} camera`}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, isInterrupted && styles.dimmed]}
         />
         {camera.focusPoint && !isPip && (
           <FocusIndicator
@@ -73,3 +80,7 @@ export const CameraPreview = ({broadcast, actions: {changeSetting}, isPip = fals
     </GestureDetector>
   );
 };
+
+const styles = StyleSheet.create({
+  dimmed: {opacity: 0.45, backgroundColor: darkColors.video},
+});

@@ -12,7 +12,7 @@ export const CountdownCard = ({countdownSec, onCancel}) => (
       role="alert"
       aria-live="assertive"
       aria-label={`Going live in ${countdownSec}`}
-      style={styles.row}>
+      style={styles.message}>
       <View style={styles.counter}>
         <AppText variant="display" allowFontScaling={false}>
           {countdownSec}
@@ -23,7 +23,7 @@ export const CountdownCard = ({countdownSec, onCancel}) => (
           Going live
         </AppText>
         <AppText variant="label" color="overlayText" isCompact>
-          The studio is starting your stream.
+          Started by the studio
         </AppText>
       </View>
     </View>
@@ -32,11 +32,17 @@ export const CountdownCard = ({countdownSec, onCancel}) => (
 );
 
 const styles = StyleSheet.create({
-  card: {width: '100%', maxWidth: 320, gap: spacing.md, paddingVertical: spacing.md},
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  card: {
+    width: '100%',
+    maxWidth: 340,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
+  message: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10},
   counter: {
-    width: 64,
-    height: 64,
+    width: 56,
+    height: 56,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../../assets/styles/layout';
 import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useIsLandscape} from '../../hooks/useIsLandscape';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useOverlayPadding} from '../../hooks/useOverlayPadding';
 import {BroadcastStatus} from './BroadcastStatus';
 import {CameraPanel} from './CameraPanel';
@@ -26,6 +27,7 @@ export const LiveOverlay = ({
   onEditProfile,
 }) => {
   const isLandscape = useIsLandscape();
+  const isShortWindow = useIsShortWindow();
   const padding = useOverlayPadding();
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const closePanel = () => setIsPanelOpen(false);
@@ -41,6 +43,7 @@ export const LiveOverlay = ({
   const topBarProps = {broadcast, isRemoteActive: session?.isRemoteActive, closeLabel, onClose};
   const onAirChip = session?.isTallyEnabled && <OnAirChip />;
   const cueBanner = Boolean(session?.cueText) && <CueBanner text={session.cueText} />;
+  const hasRoomForSummary = !isPanelOpen && !(isShortWindow && cueBanner);
   const handover = session && <ControlHandover session={session} />;
   const summaryProps = {outbound: broadcast.outbound, profile, isInSession: Boolean(session)};
   const status = (
@@ -80,7 +83,7 @@ export const LiveOverlay = ({
             <TopBar {...topBarProps} />
             {onAirChip}
             {cueBanner}
-            {!isPanelOpen && <StreamSummary {...summaryProps} />}
+            {hasRoomForSummary && <StreamSummary {...summaryProps} />}
             <MessageArea pip={pip}>{status}</MessageArea>
             {!isPanelOpen && (
               <>

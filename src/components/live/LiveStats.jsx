@@ -25,13 +25,13 @@ export const LiveStats = ({telemetryStore}) => {
           style={styles.graph}
         />
       </View>
-      <LinkHealth telemetry={latest} detailColor="overlayText" />
+      <LinkHealth telemetry={latest} textColor="text" detailColor="overlayText" />
     </>
   );
 };
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  figures: {flexGrow: 1, flexShrink: 1, flexBasis: 210},
-  graph: {flexGrow: 2, flexBasis: 44},
+  figures: {flexGrow: 1, flexShrink: 1, flexBasis: 228},
+  graph: {flexGrow: 2, flexBasis: 40},
 });

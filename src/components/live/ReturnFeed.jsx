@@ -8,6 +8,7 @@ import {AppText} from '../AppText';
 import {AudioMeters} from '../AudioMeters';
 import {Icon} from '../Icon';
 import {Touchable} from '../Touchable';
+import {NoPictureBackdrop} from './NoPictureBackdrop';
 
 /** The picture-in-picture has a fixed size, so its text does not scale. */
 const Caption = props => (
@@ -16,6 +17,7 @@ const Caption = props => (
 
 const Placeholder = ({icon, color, title, detail, children}) => (
   <View style={styles.placeholder}>
+    <NoPictureBackdrop />
     <Icon name={icon} size={16} color={color} style={styles.icon} />
     <Caption>{title}</Caption>
     {detail && (
@@ -93,7 +95,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.lg,
-    backgroundColor: darkColors.overlay,
   },
   footnote: {
     position: 'absolute',

@@ -7,10 +7,10 @@ import {TONES} from '../tones';
 import {OverlayCard} from './OverlayCard';
 
 /** Explains a state over video. `children` are its buttons, which stay visible when the text scrolls. */
-export const StatusCard = ({icon, tone, title, message, detail, isCompact, children}) => {
+export const StatusCard = ({icon, tone, title, message, detail, isCompact, style, children}) => {
   const isShort = useIsShortWindow() || isCompact;
   return (
-    <OverlayCard style={[styles.card, isShort && styles.shortCard]}>
+    <OverlayCard style={[styles.card, isShort && styles.shortCard, style]}>
       <ScrollView alwaysBounceVertical={false} style={styles.scroller}>
         <View accessible role="alert" aria-live="polite" style={styles.texts}>
           <View style={[styles.header, isShort && styles.shortHeader]}>

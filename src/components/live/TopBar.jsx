@@ -14,7 +14,13 @@ const CLOCK_INTERVAL_MS = 250;
 const ElapsedTimeChip = ({startedAt}) => {
   const elapsedTime = formatElapsedTime(usePolledValue(Date.now, CLOCK_INTERVAL_MS) - startedAt);
   return (
-    <Chip accessible role="timer" aria-label={`Elapsed time ${elapsedTime}`} label={elapsedTime} />
+    <Chip
+      accessible
+      role="timer"
+      aria-label={`Elapsed time ${elapsedTime}`}
+      label={elapsedTime}
+      style={styles.narrowChip}
+    />
   );
 };
 
@@ -45,8 +51,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 6,
+    gap: 5,
     pointerEvents: 'box-none',
   },
-  trailing: {marginLeft: 'auto'},
+  narrowChip: {paddingHorizontal: 10},
+  trailing: {marginLeft: 'auto', paddingHorizontal: 10},
 });

@@ -1,11 +1,37 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {spacing} from '../../../assets/styles/layout';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useStore} from '../../hooks/useStore';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {Card} from '../Card';
 import {FeedAudioLevel} from './FeedAudioLevel';
 import {FeedDescription, PlaybackFigures, PlaybackGraph} from './PlaybackStats';
+
+/** A short window omits the graph, so that the figures and the meters fit without scrolling. */
+const StatCards = ({inbound}) => {
+  const figures = <PlaybackFigures telemetryStore={inbound.telemetryStore} />;
+  const audioLevel = <FeedAudioLevel inbound={inbound} />;
+  return useIsShortWindow() ? (
+    <Card>
+      {figures}
+      {audioLevel}
+    </Card>
+  ) : (
+    <>
+      <Card>
+        {figures}
+        <PlaybackGraph telemetryStore={inbound.telemetryStore} />
+      </Card>
+      <Card style={styles.audioCard}>
+        <AppText variant="overline" color="secondaryText">
+          Audio
+        </AppText>
+        {audioLevel}
+      </Card>
+    </>
+  );
+};
 
 export const PlaybackDetails = ({playback, source, onEditProfile}) => {
   const {runStore, telemetryStore} = playback.inbound;
@@ -28,16 +54,7 @@ export const PlaybackDetails = ({playback, source, onEditProfile}) => {
             <Button label="Edit profile" variant="link" isSmall onPress={onEditProfile} />
           )}
         </View>
-        <Card>
-          <PlaybackFigures telemetryStore={telemetryStore} />
-          <PlaybackGraph telemetryStore={telemetryStore} />
-        </Card>
-        <Card style={styles.audioCard}>
-          <AppText variant="overline" color="secondaryText">
-            Audio
-          </AppText>
-          <FeedAudioLevel inbound={playback.inbound} />
-        </Card>
+        <StatCards inbound={playback.inbound} />
       </ScrollView>
       <View style={styles.actions}>
         <Button label="Stop" icon="stop" onPress={playback.stop} style={styles.fill} />

@@ -8,6 +8,7 @@ import {useStore} from '../../hooks/useStore';
 import {Button} from '../Button';
 import {Chip} from '../Chip';
 import {IconButton} from '../IconButton';
+import {NoPictureBackdrop} from '../live/NoPictureBackdrop';
 import {OverlayCard} from '../live/OverlayCard';
 import {StatusCard} from '../live/StatusCard';
 import {StateChip} from '../StateChip';
@@ -42,6 +43,7 @@ export const PlaybackVideo = ({playback, source, isFullScreen, onToggleFullScree
   return (
     <>
       <PlayerView receiver={inbound.receiver} style={StyleSheet.absoluteFill} />
+      {visibleStatus && <NoPictureBackdrop />}
       {isDismissible && (
         <Pressable
           role="button"
@@ -58,7 +60,7 @@ export const PlaybackVideo = ({playback, source, isFullScreen, onToggleFullScree
           </View>
           <View style={styles.center}>
             {visibleStatus && (
-              <StatusCard {...visibleStatus} isCompact={!isFullScreen}>
+              <StatusCard {...visibleStatus} isCompact={!isFullScreen} style={styles.status}>
                 {isFullScreen && run.state === 'error' && (
                   <Button
                     label="Retry"
@@ -106,6 +108,7 @@ const styles = StyleSheet.create({
   chips: {flexDirection: 'row', gap: 6, pointerEvents: 'box-none'},
   name: {flexShrink: 1},
   center: {flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none'},
+  status: {backgroundColor: 'transparent'},
   retry: {flex: 1},
   footer: {
     flexDirection: 'row',
@@ -114,6 +117,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  stats: {flexGrow: 1, flexBasis: 250, maxWidth: 360},
+  stats: {flexGrow: 1, flexBasis: 250, maxWidth: 300},
   buttons: {flexDirection: 'row', gap: spacing.sm, marginLeft: 'auto'},
 });

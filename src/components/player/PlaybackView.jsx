@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {DarkThemeProvider} from '../../context/ThemeContext';
 import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useIsLandscape} from '../../hooks/useIsLandscape';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {ScreenHeader} from '../ScreenHeader';
 import {PlaybackDetails} from './PlaybackDetails';
@@ -19,6 +20,7 @@ export const PlaybackView = ({
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
+  const isShortWindow = useIsShortWindow();
   const isStacked = !isFullScreen && !isLandscape;
   const safeAreaStyle = {
     paddingTop: insets.top,
@@ -30,7 +32,7 @@ export const PlaybackView = ({
   return (
     <View style={[styles.screen, isLandscape && styles.row, !isFullScreen && safeAreaStyle]}>
       {isFullScreen && <StatusBar hidden />}
-      {isStacked && <ScreenHeader title="Player" />}
+      {isStacked && !isShortWindow && <ScreenHeader title="Player" />}
       <View style={[styles.video, isStacked ? styles.stackedVideo : styles.fillingVideo]}>
         <DarkThemeProvider>
           <PlaybackVideo
