@@ -1,9 +1,8 @@
-import {PACKET_HEADER_BYTES} from '../../../src/streaming/units';
+import {PACKET_HEADER_BYTES, PACKET_PAYLOAD_BYTES} from '../../../src/streaming/units';
 import {buildConnectionStats} from './buildConnectionStats';
 import {PEER_MODES} from './peerModes';
 
-const PAYLOAD_BYTES = 1316;
-const PACKET_BYTES = PAYLOAD_BYTES + PACKET_HEADER_BYTES;
+const PACKET_BYTES = PACKET_PAYLOAD_BYTES + PACKET_HEADER_BYTES;
 const MAX_QUEUE_MS = 200;
 
 // libsrt's timing.
@@ -35,7 +34,7 @@ export function createFakeLink(latencyMs) {
   function sendStep({mode, rttMs, lossPct, capacityKbps}, sender) {
     const {isSilent} = PEER_MODES[mode];
     const outputKbps = sender.encode(ACK_INTERVAL_MS, stats.sendBufferMs);
-    const packetCount = toPacketsPerStep(outputKbps, PAYLOAD_BYTES);
+    const packetCount = toPacketsPerStep(outputKbps, PACKET_PAYLOAD_BYTES);
     const capacityPacketCount = toPacketsPerStep(capacityKbps, PACKET_BYTES);
     const lostCount = isSilent ? 0 : (packetCount * lossPct) / (100 - lossPct);
     backlog.push(packetCount);
@@ -64,7 +63,7 @@ export function createFakeLink(latencyMs) {
     if (PEER_MODES[mode].isSilent) {
       return;
     }
-    const packetCount = toPacketsPerStep(feed.bitrateKbps, PAYLOAD_BYTES);
+    const packetCount = toPacketsPerStep(feed.bitrateKbps, PACKET_PAYLOAD_BYTES);
     stats.receivedPacketCount += packetCount;
     stats.receivedByteCount += packetCount * PACKET_BYTES;
     stats.receiveLossPacketCount += (packetCount * lossPct) / (100 - lossPct);

@@ -1,0 +1,99 @@
+export const MIN_BITRATE_KBPS = 150;
+
+/** Leaves room for packet headers and retransmissions, and lets a keyframe's queue drain. */
+const CAPACITY_SHARE = 0.75;
+
+/** Covers the default keyframe interval, after which the next keyframe measures the link again. */
+const CAPACITY_LIFETIME_MS = 2100;
+
+const CONGESTED_DRAIN_MS = 200;
+const CONGESTED_BACKLOG_LIMIT_MS = 160;
+
+/** One measurement is noisy, so without congestion the target only moves part of the way to it. */
+const MEASUREMENT_WEIGHT = 0.4;
+
+const BACKOFF_RATIO = 0.75;
+const BACKOFF_INTERVAL_MS = 1000;
+
+// The climb slows toward the ceiling, since a fall in capacity costs more frames at a higher rate.
+const CLIMB_ASYMPTOTE_RATIO = 1.2;
+const CLIMB_TIME_CONSTANT_MS = 10000;
+const MIN_DOUBLING_MS = 1500;
+
+/**
+ * Chooses the video bitrate from the results of a link monitor. `targetKbps` is the rate that the
+ * link is expected to sustain. During congestion the encoder is set to the minimum instead, since
+ * it takes several frames to follow and the backlog must drain meanwhile.
+ */
+export function createRatePolicy({maxBitrateKbps, audioBitrateKbps}) {
+  let ceilingKbps = maxBitrateKbps;
+  let targetKbps = maxBitrateKbps;
+  let uncongestedKbps = maxBitrateKbps;
+  let isCongested = false;
+  let limitKbps = Infinity;
+  let limitSetAtMs = -Infinity;
+  let updatedAtMs = 0;
+
+  function updateLimit({capacityKbps, isOverloaded}, timeMs) {
+    if (capacityKbps !== null) {
+      limitKbps = capacityKbps * CAPACITY_SHARE - audioBitrateKbps;
+      limitSetAtMs = timeMs;
+    } else if (isOverloaded && timeMs - limitSetAtMs >= BACKOFF_INTERVAL_MS) {
+      limitKbps = targetKbps * BACKOFF_RATIO;
+      limitSetAtMs = timeMs;
+    } else if (timeMs - limitSetAtMs >= CAPACITY_LIFETIME_MS && !isCongested) {
+      limitKbps = Infinity;
+    }
+  }
+
+  function getNextTargetKbps(link, elapsedMs) {
+    if (isCongested) {
+      return Math.min(uncongestedKbps, limitKbps);
+    }
+    if (targetKbps > limitKbps) {
+      const weight = link.capacityKbps === null ? 0 : MEASUREMENT_WEIGHT;
+      return targetKbps + (limitKbps - targetKbps) * weight;
+    }
+    const climbKbps =
+      Math.min(
+        (ceilingKbps * CLIMB_ASYMPTOTE_RATIO - targetKbps) / CLIMB_TIME_CONSTANT_MS,
+        targetKbps / MIN_DOUBLING_MS,
+      ) * elapsedMs;
+    return Math.min(targetKbps + climbKbps, limitKbps);
+  }
+
+  function getBacklogLimitMs({drainMs, backlogLimitMs}) {
+    if (!isCongested) {
+      return backlogLimitMs;
+    }
+    return drainMs > CONGESTED_DRAIN_MS ? 0 : CONGESTED_BACKLOG_LIMIT_MS;
+  }
+
+  return {
+    getTargetKbps: () => Math.round(targetKbps),
+    getEncoderKbps: () => (isCongested ? MIN_BITRATE_KBPS : Math.round(targetKbps)),
+
+    /** A target that the link is not holding down follows the new value at once. */
+    setMaxBitrateKbps(bitrateKbps) {
+      targetKbps = targetKbps === ceilingKbps ? bitrateKbps : Math.min(targetKbps, bitrateKbps);
+      ceilingKbps = bitrateKbps;
+    },
+
+    /** Returns the `sendBufferMs` above which frames are to be skipped. */
+    update(link, timeMs) {
+      isCongested =
+        link.isOverloaded ||
+        link.isStalled ||
+        link.drainMs > CONGESTED_DRAIN_MS ||
+        (isCongested && !link.isDrained);
+      updateLimit(link, timeMs);
+      const nextTargetKbps = getNextTargetKbps(link, timeMs - updatedAtMs);
+      targetKbps = Math.min(ceilingKbps, Math.max(MIN_BITRATE_KBPS, nextTargetKbps));
+      updatedAtMs = timeMs;
+      if (!isCongested) {
+        uncongestedKbps = targetKbps;
+      }
+      return Math.ceil(link.baseRttMs + getBacklogLimitMs(link));
+    },
+  };
+}
