@@ -1,5 +1,6 @@
 import {
   createBackgroundService,
+  createCameraFormatReader,
   createCameraTuner,
   createDeviceMonitor,
   createSrtEngine,
@@ -44,6 +45,7 @@ export function createServices() {
       visionCamera: VisionCamera,
       getDevice: getDefaultCameraDevice,
       tuner: createCameraTuner(),
+      formatReader: platform === 'ios' ? createCameraFormatReader() : null,
       engine,
       platform,
     }),

@@ -5,14 +5,15 @@ import {probeCamera} from './probeCamera';
 /** The probe's sender is never started, so it reports nothing. */
 const PROBE_CALLBACKS = {onCodecFailure: () => {}, onAudioInterruption: () => {}};
 
-export function createCamera({visionCamera, getDevice, tuner, engine, platform}) {
+/** `formatReader` is null on Android. */
+export function createCamera({visionCamera, getDevice, tuner, formatReader, engine, platform}) {
   // Sessions share one queue, because releasing an Android session unbinds every camera.
   const enqueue = createTaskQueue();
   let camerasByPosition = null;
 
   async function probePosition(position, sender) {
     const device = await getDevice(position);
-    return device ? probeCamera({visionCamera, tuner, sender, device}) : null;
+    return device ? probeCamera({visionCamera, tuner, formatReader, sender, device}) : null;
   }
 
   async function getCameras() {

@@ -15,9 +15,9 @@ function hasFrameSize(device, {width, height}) {
 }
 
 /** VisionCamera resolves every request to the nearest rate, so only an exact answer counts. */
-async function probeExactRates({visionCamera, device, previewOutput, encoderOutput}) {
+async function probeExactRates({visionCamera, device, previewOutput, encoderOutput, maxFps}) {
   const exactRates = [];
-  for (const fps of FRAME_RATES) {
+  for (const fps of FRAME_RATES.filter(rate => rate <= maxFps)) {
     const {outputs, constraints} = buildConnection({device, previewOutput, encoderOutput, fps});
     const config = await visionCamera.resolveConstraints(device, outputs, constraints);
     const selectedFps = config.selectedFPS ?? DEFAULT_CAPTURE_FPS;
@@ -29,15 +29,16 @@ async function probeExactRates({visionCamera, device, previewOutput, encoderOutp
 }
 
 /** Returns what `device` can do, without opening it. `sender` supplies the outputs to probe with. */
-export async function probeCamera({visionCamera, tuner, sender, device}) {
+export async function probeCamera({visionCamera, tuner, formatReader, sender, device}) {
   const previewOutput = visionCamera.createPreviewOutput();
   const exactRatesByResolution = {};
   const frameRatesByResolution = {};
 
   for (const [resolution, size] of Object.entries(FRAME_SIZES)) {
     const encoderOutput = sender.createCameraOutput(size.width, size.height);
+    const maxFps = formatReader?.getMaxFps(device, size.width, size.height) ?? Infinity;
     const exactRates = hasFrameSize(device, size)
-      ? await probeExactRates({visionCamera, device, previewOutput, encoderOutput})
+      ? await probeExactRates({visionCamera, device, previewOutput, encoderOutput, maxFps})
       : [];
     exactRatesByResolution[resolution] = exactRates;
     frameRatesByResolution[resolution] = FRAME_RATES.filter(

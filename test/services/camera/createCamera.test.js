@@ -19,6 +19,17 @@ test('offers every rate up to the highest that a resolution reaches', async () =
   expect(frameRates).toEqual({'480p': [15], '720p': [15, 25, 30, 50, 60], '1080p': [15, 25, 30]});
 });
 
+test('omits a rate that an iPhone reaches only at a smaller size', async () => {
+  const device = buildDevice({ratesByHeight: {480: [30, 60], 720: [30, 60], 1080: [30, 60]}});
+  const formatReader = {getMaxFps: (_device, _width, height) => (height > 720 ? 30 : 60)};
+  const {camera} = createCameraHarness(device, {platform: 'ios', formatReader});
+
+  expect((await camera.getCapabilities()).back.frameRatesByResolution).toMatchObject({
+    '720p': [15, 25, 30, 50, 60],
+    '1080p': [15, 25, 30],
+  });
+});
+
 test('offers no rate for a resolution above the sensor size', async () => {
   const frameRates = await getFrameRates({
     getSupportedResolutions: () => [{width: 720, height: 1280}],

@@ -78,7 +78,7 @@ async function resolveNearestRate(device, outputs, [{fps}, {resolutionBias}]) {
 }
 
 /** Returns the camera service on a fake VisionCamera, for an Android phone with one camera. */
-export function createCameraHarness(device = buildDevice()) {
+export function createCameraHarness(device = buildDevice(), overrides = {}) {
   const controller = createController();
   const nativeSession = createNativeSession(controller);
   const sender = {createCameraOutput: (width, height) => ({width, height})};
@@ -106,7 +106,9 @@ export function createCameraHarness(device = buildDevice()) {
     getDevice: async position => (position === device.position ? device : undefined),
     tuner,
     engine: {createSender: () => sender},
+    formatReader: null,
     platform: 'android',
+    ...overrides,
   });
 
   return {camera, sender, controller, nativeSession, orientationManager, visionCamera};
