@@ -2,11 +2,11 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {Dimensions} from 'react-native';
 
 import {createBroadcast} from '../live/createBroadcast';
+import {isLandscapeSize} from './useIsLandscape';
 import {useServices} from './useServices';
 
 function getOrientation() {
-  const {width, height} = Dimensions.get('window');
-  return width > height ? 'landscape' : 'portrait';
+  return isLandscapeSize(Dimensions.get('window')) ? 'landscape' : 'portrait';
 }
 
 /**

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
 import {getFallbackText} from '../messages/streamMessages';
 import {useLiveToast} from './useLiveToast';
 import {useServices} from './useServices';
@@ -12,7 +12,7 @@ function describeFallback({requestedVideo, effectiveVideo, fallbackApplied}) {
 
 /** Lists the fallbacks at each Go Live and when they change, and suggests headphones in Duplex. */
 export function useBroadcastNotices({store, inbound}) {
-  const showToast = useEffectEvent(useLiveToast());
+  const showToast = useLiveToast();
   const isReady = useStore(store, state => state.isReady);
   const isLoudspeakerActive = useStore(
     useServices().deviceStatus,
@@ -31,12 +31,12 @@ export function useBroadcastNotices({store, inbound}) {
           showToast({message, tone: 'warning'});
         }
       }),
-    [store],
+    [store, showToast],
   );
 
   useEffect(() => {
     if (hasEchoRisk) {
       showToast({message: 'Use headphones for the clearest sound.', tone: 'info'});
     }
-  }, [hasEchoRisk]);
+  }, [hasEchoRisk, showToast]);
 }

@@ -1,6 +1,7 @@
 import {useWindowDimensions} from 'react-native';
 
+export const isLandscapeSize = ({width, height}) => width > height;
+
 export function useIsLandscape() {
-  const {width, height} = useWindowDimensions();
-  return width > height;
+  return isLandscapeSize(useWindowDimensions());
 }

@@ -40,11 +40,16 @@ export function getCameraControl(field) {
   return CAMERA_CONTROLS.find(control => control.fields.includes(field));
 }
 
-/** Applies the controls of `camera` that differ from the defaults, which `configure` restores. */
+/**
+ * Applies the controls of `camera` that differ from the defaults, which `configure` restores.
+ * A refused control must not cost the picture, so this resolves to the default values of its fields.
+ */
 export async function restoreCameraControls(session, camera) {
-  for (const control of CAMERA_CONTROLS) {
-    if (control.fields.some(field => camera[field] !== DEFAULT_CAMERA_STATE[field])) {
-      await control.apply(session, camera);
+  const refusedFields = [];
+  for (const {fields, apply} of CAMERA_CONTROLS) {
+    if (fields.some(field => camera[field] !== DEFAULT_CAMERA_STATE[field])) {
+      await apply(session, camera).catch(() => refusedFields.push(...fields));
     }
   }
+  return Object.fromEntries(refusedFields.map(field => [field, DEFAULT_CAMERA_STATE[field]]));
 }

@@ -42,10 +42,12 @@ export function createCapture({services, sender, outbound, store}) {
     return {...store.getSnapshot().camera, ...changes};
   }
 
-  async function configureCamera(camera, {resolution, fps}) {
+  /** Resolves to the CameraState changes that took effect. */
+  async function configureCamera(cameraChanges, {resolution, fps}) {
+    const camera = mergeCamera(cameraChanges);
     await session.configure({position: camera.position, resolution, fps});
     await session.setActive(true);
-    await restoreCameraControls(session, camera);
+    return {...cameraChanges, ...(await restoreCameraControls(session, camera))};
   }
 
   async function startCamera() {
@@ -60,10 +62,10 @@ export function createCapture({services, sender, outbound, store}) {
         return;
       }
       const format = resolveFormat(position, requestedVideo);
-      await configureCamera(mergeCamera({position}), format.effectiveVideo);
+      const appliedChanges = await configureCamera({position}, format.effectiveVideo);
       store.update({
         ...format,
-        camera: mergeCamera({position}),
+        camera: mergeCamera(appliedChanges),
         isReady: true,
         hasCameraFailed: false,
       });
@@ -80,17 +82,18 @@ export function createCapture({services, sender, outbound, store}) {
   /** Moves the camera and the encoder to `format`, or returns the camera to the stored one. */
   async function changeFormat(format, cameraChanges = {}) {
     const previous = store.getSnapshot();
-    const camera = mergeCamera(cameraChanges);
     const {effectiveVideo} = format;
     const hasChanged = field => effectiveVideo[field] !== previous.effectiveVideo[field];
     const isCameraAffected =
-      previous.isReady &&
-      (camera.position !== previous.camera.position || ['resolution', 'fps'].some(hasChanged));
+      previous.isReady && ('position' in cameraChanges || ['resolution', 'fps'].some(hasChanged));
     const isEncoderAffected = Object.keys(effectiveVideo).some(hasChanged);
+    let appliedChanges = cameraChanges;
 
     try {
       if (isCameraAffected) {
-        await configureCamera(camera, effectiveVideo).catch(throwCameraError);
+        appliedChanges = await configureCamera(cameraChanges, effectiveVideo).catch(
+          throwCameraError,
+        );
       }
       if (isEncoderAffected) {
         await outbound.setVideo(effectiveVideo);
@@ -101,7 +104,7 @@ export function createCapture({services, sender, outbound, store}) {
       }
       throw error;
     }
-    store.update({...format, camera: mergeCamera(cameraChanges)});
+    store.update({...format, camera: mergeCamera(appliedChanges)});
   }
 
   /** Also works while the camera is paused in the background. */

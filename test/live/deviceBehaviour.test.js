@@ -85,6 +85,17 @@ describe('in the background', () => {
     expect(cameraSession.state).toMatchObject({isActive: true, zoomFactor: 2});
     expect(sender.isBlackVideo).toBe(false);
   });
+
+  test('returning restores the picture also when the camera refuses the torch', async () => {
+    const {broadcast, services, getState, setForeground} = await openLiveBroadcast();
+    await broadcast.applySetting('isTorchEnabled', true);
+    await setForeground(false);
+    services.camera.failNextCall('setTorchEnabled');
+
+    await setForeground(true);
+
+    expect(getState()).toMatchObject({isReady: true, camera: {isTorchEnabled: false}});
+  });
 });
 
 describe('a phone call', () => {

@@ -30,11 +30,20 @@ export const CameraPanel = ({broadcast, actions, isStartBlocked, onClose}) => {
   const isLandscape = useIsLandscape();
   const isShortWindow = useIsShortWindow();
   const {paddingRight, paddingBottom} = useOverlayPadding();
-  const {isStart, ...streamButtonProps} = useStreamAction({broadcast, actions, isStartBlocked});
+  const {isStart, onPress, ...streamButtonProps} = useStreamAction({
+    broadcast,
+    actions,
+    isStartBlocked,
+  });
   const {camera, capabilities, isReady} = useStore(broadcast.store);
   const controlProps = {capabilities, disabled: !isReady, isContinuous: true};
   const isFocusLocked = camera.focusMode === 'locked';
   const sideStyle = [styles.sidePanel, {paddingRight: paddingRight - spacing.md}];
+
+  const toggleStream = () => {
+    onClose();
+    onPress();
+  };
 
   return (
     <View style={[styles.panel, isLandscape ? sideStyle : styles.bottomPanel, {paddingBottom}]}>
@@ -85,6 +94,7 @@ export const CameraPanel = ({broadcast, actions, isStartBlocked, onClose}) => {
       </ScrollView>
       <Button
         {...streamButtonProps}
+        onPress={toggleStream}
         variant={isStart ? 'primary' : 'live'}
         isSmall={isShortWindow}
         style={styles.streamButton}
@@ -105,7 +115,7 @@ const styles = StyleSheet.create({
   header: {flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg},
   toggle: {flexGrow: 1, flexShrink: 1},
   controls: {paddingHorizontal: spacing.lg},
-  sliders: {flexDirection: 'row', gap: spacing.lg, marginTop: spacing.sm},
+  sliders: {flexDirection: 'row', gap: spacing.xl, marginTop: spacing.sm},
   slider: {flex: 1},
-  streamButton: {marginHorizontal: spacing.lg},
+  streamButton: {marginTop: spacing.xs, marginHorizontal: spacing.lg},
 });

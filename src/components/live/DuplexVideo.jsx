@@ -7,7 +7,7 @@ import {ReturnFeed} from './ReturnFeed';
 import {VideoPane} from './VideoPane';
 
 /** The camera and the return feed. A swap changes only styles, so both native views stay mounted. */
-export const DuplexVideo = ({broadcast, actions, endpoint, isInSession, pip}) => {
+export const DuplexVideo = ({broadcast, actions, endpoint, session, pip}) => {
   const {inbound} = broadcast;
   const {frame, isSwapped, setIsSwapped, snapToCorner} = pip;
   const hasPicture = useStore(inbound.runStore, run => isRunActive(run) && run.hasVideo);
@@ -40,7 +40,7 @@ export const DuplexVideo = ({broadcast, actions, endpoint, isInSession, pip}) =>
         <ReturnFeed
           inbound={inbound}
           endpoint={endpoint}
-          isInSession={isInSession}
+          session={session}
           onRetry={broadcast.retryReturnFeed}
         />
       </VideoPane>

@@ -29,8 +29,10 @@ export const LiveOverlay = ({
   const isLandscape = useIsLandscape();
   const isShortWindow = useIsShortWindow();
   const padding = useOverlayPadding();
-  const [isPanelOpen, setIsPanelOpen] = useState(false);
-  const closePanel = () => setIsPanelOpen(false);
+  const [isPanelRequested, setIsPanelRequested] = useState(false);
+  // On a small phone the panel leaves no room for the countdown's Cancel button.
+  const isPanelOpen = isPanelRequested && !session?.countdownSec;
+  const closePanel = () => setIsPanelRequested(false);
   useHardwareBack(isPanelOpen, closePanel);
 
   const isStartBlocked = Boolean(session?.isWaitingForStudio || session?.endReason);
@@ -38,7 +40,7 @@ export const LiveOverlay = ({
   const controls = isPanelOpen ? (
     <CameraPanel {...controlProps} onClose={closePanel} />
   ) : (
-    <ControlRail {...controlProps} onOpenPanel={() => setIsPanelOpen(true)} />
+    <ControlRail {...controlProps} onOpenPanel={() => setIsPanelRequested(true)} />
   );
   const topBarProps = {broadcast, isRemoteActive: session?.isRemoteActive, closeLabel, onClose};
   const onAirChip = session?.isTallyEnabled && <OnAirChip />;
@@ -62,8 +64,10 @@ export const LiveOverlay = ({
       {isLandscape ? (
         <View style={[styles.overlay, styles.row]}>
           <View style={[styles.column, padding, styles.besideControls]}>
-            <TopBar {...topBarProps}>{onAirChip}</TopBar>
-            <MessageArea pip={pip} banner={cueBanner}>
+            <TopBar {...topBarProps} isNarrow={isPanelOpen}>
+              {onAirChip}
+            </TopBar>
+            <MessageArea pip={pip} isWide={!isPanelOpen} banner={cueBanner}>
               {status}
             </MessageArea>
             {!isPanelOpen && (

@@ -46,7 +46,7 @@ const BroadcastView = ({
           broadcast={broadcast}
           actions={actions}
           endpoint={profile.inbound}
-          isInSession={Boolean(session)}
+          session={session}
           pip={pip}
         />
       ) : (

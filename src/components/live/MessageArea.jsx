@@ -1,9 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../../assets/styles/layout';
-import {useIsLandscape} from '../../hooks/useIsLandscape';
 
-function getPipClearance({frame, corner}, isLandscape) {
-  if (isLandscape) {
+function getPipClearance({frame, corner}, isWide) {
+  if (isWide) {
     return {[corner.isLeft ? 'left' : 'right']: frame.width + spacing.sm};
   }
   return {[corner.isTop ? 'top' : 'bottom']: frame.height + spacing.sm};
@@ -11,16 +10,15 @@ function getPipClearance({frame, corner}, isLandscape) {
 
 /**
  * The part of the window that no control covers. It bounds the picture-in-picture, if there is one,
- * and centres `children` beside it.
+ * and centres `children` in the rest: beside it when `isWide`, otherwise above or below it.
  */
-export const MessageArea = ({pip, banner, children}) => {
-  const isLandscape = useIsLandscape();
+export const MessageArea = ({pip, isWide, banner, children}) => {
   return (
     <View
       testID="message-area"
       onLayout={({nativeEvent}) => pip?.setBounds(nativeEvent.layout)}
       style={styles.area}>
-      <View style={[styles.content, pip?.frame && getPipClearance(pip, isLandscape)]}>
+      <View style={[styles.content, pip?.frame && getPipClearance(pip, isWide)]}>
         {banner}
         <View style={styles.center}>{children}</View>
       </View>

@@ -2,9 +2,9 @@ import {StyleSheet, View} from 'react-native';
 import {darkColors} from '../../../assets/styles/colors';
 import {GradientFill} from '../GradientFill';
 
-/** Covers a feed that has no moving picture, so that a frozen frame is not mistaken for one. */
-export const NoPictureBackdrop = () => (
-  <View style={styles.backdrop}>
+/** Dims a feed's frozen frame. Without `hasFrame` it is opaque, hiding any frame of an earlier run. */
+export const NoPictureBackdrop = ({hasFrame}) => (
+  <View style={[styles.backdrop, hasFrame && styles.translucent]}>
     <View style={styles.tint}>
       <GradientFill />
     </View>
@@ -15,8 +15,9 @@ const styles = StyleSheet.create({
   backdrop: {
     position: 'absolute',
     inset: 0,
-    backgroundColor: darkColors.overlay,
+    backgroundColor: darkColors.background,
     pointerEvents: 'none',
   },
+  translucent: {backgroundColor: darkColors.overlay},
   tint: {flex: 1, opacity: 0.2},
 });

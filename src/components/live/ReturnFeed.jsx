@@ -15,9 +15,9 @@ const Caption = props => (
   <AppText variant="captionBold" numberOfLines={1} allowFontScaling={false} isCentered {...props} />
 );
 
-const Placeholder = ({icon, color, title, detail, children}) => (
+const Placeholder = ({icon, color, title, detail, hasFrame, children}) => (
   <View style={styles.placeholder}>
-    <NoPictureBackdrop />
+    <NoPictureBackdrop hasFrame={hasFrame} />
     <Icon name={icon} size={16} color={color} style={styles.icon} />
     <Caption>{title}</Caption>
     {detail && (
@@ -29,7 +29,7 @@ const Placeholder = ({icon, color, title, detail, children}) => (
   </View>
 );
 
-const ReturnStatus = ({inbound, endpoint, isInSession, onRetry}) => {
+const ReturnStatus = ({inbound, endpoint, session, onRetry}) => {
   const {run, status} = useRunStatus(inbound, endpoint);
 
   if (run.state === 'live' && run.unsupportedAudioCodec) {
@@ -57,8 +57,11 @@ const ReturnStatus = ({inbound, endpoint, isInSession, onRetry}) => {
       </Touchable>
     );
   }
-  // The return is Idle only while its passphrase is missing, which a session's studio supplies.
-  if (run.state === 'idle' && !isInSession) {
+  if (session?.endReason) {
+    return <Placeholder icon="flag-checkered" color="overlayText" title="Return ended" />;
+  }
+  // The return is Idle while its passphrase is missing, which a session's studio supplies.
+  if (run.state === 'idle' && !session) {
     return (
       <Placeholder
         icon="key-alert"
@@ -74,6 +77,7 @@ const ReturnStatus = ({inbound, endpoint, isInSession, onRetry}) => {
       color="warning"
       title={run.startedAt ? 'Return interrupted' : 'Waiting for return'}
       detail={status?.detail}
+      hasFrame={run.hasVideo}
     />
   );
 };

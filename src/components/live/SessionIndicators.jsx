@@ -79,6 +79,8 @@ const styles = StyleSheet.create({
     inset: 0,
     borderWidth: 5,
     borderColor: darkColors.live,
+    // Fills the corners of a display that is squarer than the border.
+    boxShadow: `0 0 0 32px ${darkColors.live}`,
     pointerEvents: 'none',
   },
   cue: {

@@ -20,7 +20,7 @@ const Destination = ({profile, isInSession}) => (
         {profile.name}
       </AppText>
       <AppText variant="caption" color="overlayText" numberOfLines={1} isCompact>
-        {isInSession ? 'The studio can’t see or hear you yet' : describeEndpoint(profile.outbound)}
+        {isInSession ? 'Nobody can see or hear you' : describeEndpoint(profile.outbound)}
       </AppText>
     </View>
     {profile.outbound.hasPassphrase && <Tag icon="lock" label="Encrypted" />}

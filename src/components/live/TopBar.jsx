@@ -25,7 +25,7 @@ const ElapsedTimeChip = ({startedAt}) => {
 };
 
 /** `children` are further chips. */
-export const TopBar = ({broadcast, isRemoteActive, closeLabel, onClose, children}) => {
+export const TopBar = ({broadcast, isRemoteActive, isNarrow, closeLabel, onClose, children}) => {
   const run = useStore(broadcast.outbound.runStore);
   const effectiveVideo = useStore(broadcast.store, state => state.effectiveVideo);
 
@@ -38,7 +38,7 @@ export const TopBar = ({broadcast, isRemoteActive, closeLabel, onClose, children
       {isRemoteActive && (
         <Chip label="Remote" icon="remote" fillColor="gradient" style={styles.trailing} />
       )}
-      {!isRemoteActive && run.state === 'idle' && (
+      {!isRemoteActive && !isNarrow && run.state === 'idle' && (
         <Chip label={getVideoLabels(effectiveVideo).join(' · ')} style={styles.trailing} />
       )}
     </View>

@@ -43,7 +43,7 @@ export const PlaybackVideo = ({playback, source, isFullScreen, onToggleFullScree
   return (
     <>
       <PlayerView receiver={inbound.receiver} style={StyleSheet.absoluteFill} />
-      {visibleStatus && <NoPictureBackdrop />}
+      {visibleStatus && <NoPictureBackdrop hasFrame={run.hasVideo} />}
       {isDismissible && (
         <Pressable
           role="button"

@@ -119,6 +119,16 @@ describe('camera panel', () => {
     expect(screen.getByRole('switch', {name: 'Torch'})).toBeDisabled();
   });
 
+  test('Go Live closes it and starts the stream', async () => {
+    await openProfile();
+    await pressButton('Camera');
+
+    await pressButton('Go Live');
+
+    expect(screen.queryByText('White balance')).toBeNull();
+    expect(getStateChip('Connecting')).toBeVisible();
+  });
+
   test('locks the focus on the tapped point', async () => {
     const {camera} = await openProfile();
     await pressButton('Camera');

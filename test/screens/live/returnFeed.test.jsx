@@ -146,6 +146,15 @@ describe('picture-in-picture', () => {
     expect(playerView).toBeOnTheScreen();
   });
 
+  test('the small camera picture shrinks to fit a short free area', async () => {
+    await openDuplex();
+    await pressButton('Enlarge the studio');
+
+    await layOutFreeArea({x: 10, y: 200, width: 370, height: 128});
+
+    expect(screen.getByTestId('camera-pane')).toHaveStyle({width: 72, height: 128});
+  });
+
   test('swaps back when the enlarged return fails', async () => {
     const {engine} = await openDuplex();
     await pressButton('Enlarge the studio');
