@@ -4,7 +4,13 @@ import {Icon} from './Icon';
 import {TONES} from './tones';
 
 /** A short message beside the control that it concerns. Renders nothing without a `message`. */
-export const InlineMessage = ({message, tone = 'error', icon = TONES[tone].icon, style}) => {
+export const InlineMessage = ({
+  message,
+  tone = 'error',
+  icon = TONES[tone].icon,
+  textColor,
+  style,
+}) => {
   if (!message) {
     return null;
   }
@@ -17,7 +23,7 @@ export const InlineMessage = ({message, tone = 'error', icon = TONES[tone].icon,
         role={isError ? 'alert' : undefined}
         aria-live={isError ? 'polite' : 'off'}
         variant="label"
-        color={color}>
+        color={textColor ?? color}>
         {message}
       </AppText>
     </View>

@@ -8,7 +8,7 @@ import {InlineMessage} from './InlineMessage';
 const TONES_BY_HEALTH = {good: 'success', reduced: 'warning', lossy: 'warning', poor: 'error'};
 
 /** One sentence on a sender's link, with its target bitrate and its negotiated latency. */
-export const LinkHealth = ({telemetry, detailColor = 'secondaryText'}) => {
+export const LinkHealth = ({telemetry, textColor, detailColor = 'secondaryText'}) => {
   if (!telemetry?.linkHealth) {
     return null;
   }
@@ -21,7 +21,11 @@ export const LinkHealth = ({telemetry, detailColor = 'secondaryText'}) => {
   ];
   return (
     <View>
-      <InlineMessage tone={TONES_BY_HEALTH[linkHealth]} message={getLinkHealthText(telemetry)} />
+      <InlineMessage
+        textColor={textColor}
+        tone={TONES_BY_HEALTH[linkHealth]}
+        message={getLinkHealthText(telemetry)}
+      />
       <AppText variant="caption" color={detailColor}>
         {details.filter(Boolean).join(' · ')}
       </AppText>

@@ -24,7 +24,12 @@ function toEndpointDraft(endpoint) {
 }
 
 /** Returns the draft of `profile`, or of a new profile with the defaults and `importedEndpoint`. */
-export function createProfileDraft({profile, importedEndpoint, profileDefaults}) {
+export function createProfileDraft({
+  profile,
+  mode = 'streamer',
+  importedEndpoint,
+  profileDefaults,
+}) {
   const {video, audio, latencyMs} = profileDefaults;
   const blankEndpoint = createBlankEndpoint(latencyMs);
   if (profile) {
@@ -36,7 +41,7 @@ export function createProfileDraft({profile, importedEndpoint, profileDefaults})
   }
   const draft = {
     name: '',
-    mode: 'streamer',
+    mode,
     outbound: blankEndpoint,
     inbound: blankEndpoint,
     video,

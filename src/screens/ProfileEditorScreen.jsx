@@ -7,7 +7,7 @@ import {useSettings} from '../hooks/useSettings';
 import {createProfileDraft} from '../profiles/profileDraft';
 
 export const ProfileEditorScreen = ({navigation, route}) => {
-  const {profileId, importedEndpoint} = route.params ?? {};
+  const {profileId, mode, importedEndpoint} = route.params ?? {};
   const {profileDefaults} = useSettings().settings;
   const {profile, error} = useProfileWithPassphrases(profileId);
   const title = profileId ? 'Edit profile' : 'New profile';
@@ -30,7 +30,7 @@ export const ProfileEditorScreen = ({navigation, route}) => {
   return (
     <ProfileForm
       title={title}
-      createDraft={() => createProfileDraft({profile, importedEndpoint, profileDefaults})}
+      createDraft={() => createProfileDraft({profile, mode, importedEndpoint, profileDefaults})}
       isImported={Boolean(importedEndpoint)}
       onClose={navigation.goBack}
     />
