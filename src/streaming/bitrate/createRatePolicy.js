@@ -1,7 +1,7 @@
 export const MIN_BITRATE_KBPS = 150;
 
 /** Leaves room for packet headers and retransmissions, and lets a keyframe's queue drain. */
-const CAPACITY_SHARE = 0.75;
+const CAPACITY_SHARE = 0.76;
 
 /** Covers the default keyframe interval, after which the next keyframe measures the link again. */
 const CAPACITY_LIFETIME_MS = 2100;
