@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../assets/styles/layout';
 import {MAX_DISPLAY_NAME_LENGTH} from '../account/displayName';
@@ -11,8 +11,11 @@ import {TextField} from '../components/TextField';
 import {getCodeErrorAdvice, getSessionErrorText} from '../messages/sessionMessages';
 import {SESSION_CODE_LENGTH} from '../sessions/parseInvite';
 
+/** Latin letters and digits, without word suggestions. */
+const CODE_KEYBOARD_TYPE = Platform.select({ios: 'ascii-capable', android: 'visible-password'});
+
 /** `form` comes from useJoinForm. The consent notice precedes Join, so no screen size hides it. */
-export const JoinForm = ({form}) => {
+export const JoinForm = ({form, onScan}) => {
   const errorText = form.error && getSessionErrorText(form.error);
   const codeAdvice = getCodeErrorAdvice(form.error);
   const isNameError = form.error?.code === 'NAME_REQUIRED';
@@ -27,7 +30,7 @@ export const JoinForm = ({form}) => {
           error={codeAdvice && errorText}
           autoCapitalize="characters"
           autoComplete="off"
-          keyboardType="ascii-capable"
+          keyboardType={CODE_KEYBOARD_TYPE}
           returnKeyType="done"
           readOnly={form.isJoining}
           onChangeText={form.changeCode}
@@ -58,6 +61,23 @@ export const JoinForm = ({form}) => {
         isLoading={form.isJoining}
         onPress={form.submit}
       />
+      <View style={styles.sources}>
+        <Button
+          label="Scan QR code"
+          icon="qrcode-scan"
+          disabled={form.isJoining}
+          onPress={onScan}
+          style={styles.source}
+        />
+        <Button
+          label="Paste"
+          aria-label="Paste invite"
+          icon="content-paste"
+          disabled={form.isJoining}
+          onPress={form.pasteInvite}
+          style={styles.source}
+        />
+      </View>
     </View>
   );
 };
@@ -65,4 +85,6 @@ export const JoinForm = ({form}) => {
 const styles = StyleSheet.create({
   form: {gap: spacing.lg, marginTop: spacing.xs},
   code: {gap: spacing.xs},
+  sources: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: -spacing.xs},
+  source: {flexGrow: 1},
 });

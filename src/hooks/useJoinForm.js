@@ -1,4 +1,5 @@
 import {useContext, useEffect, useEffectEvent, useState} from 'react';
+import {Keyboard} from 'react-native';
 
 import {SessionsContext} from '../context/SessionsContext';
 import {parseCodeInput, parseInvite} from '../sessions/parseInvite';
@@ -12,7 +13,7 @@ const EMPTY_INVITE = {code: '', serverUrl: null};
 /** `linkInvite` is the parsed invite link that opened the screen, if any. */
 export function useJoinForm({linkInvite, onJoined}) {
   const manager = useContext(SessionsContext);
-  const {config} = useServices();
+  const {clipboard, config} = useServices();
   const {user, serverUrl: currentServerUrl} = useAuth();
   const [invite, setInvite] = useState(EMPTY_INVITE);
   const [inviteError, setInviteError] = useState(null);
@@ -24,6 +25,7 @@ export function useJoinForm({linkInvite, onJoined}) {
   const joinAction = useAsyncAction(async ({isServerConfirmed}) => {
     setInviteError(null);
     const request = validateJoinRequest({code: invite.code, name, serverUrl});
+    Keyboard.dismiss();
     const needsConfirmation = isNewServer && currentServerUrl !== null && !isServerConfirmed;
     setIsConfirmingServer(needsConfirmation);
     if (!needsConfirmation) {
@@ -40,6 +42,8 @@ export function useJoinForm({linkInvite, onJoined}) {
       setInvite(parsedInvite);
     }
   };
+
+  const applyInviteText = text => applyInvite(parseInvite(text, config));
 
   const applyLinkInvite = useEffectEvent(applyInvite);
   useEffect(() => {
@@ -73,7 +77,8 @@ export function useJoinForm({linkInvite, onJoined}) {
     isConfirmingServer,
     changeCode,
     changeName,
-    applyScannedText: text => applyInvite(parseInvite(text, config)),
+    applyInviteText,
+    pasteInvite: () => clipboard.getText().then(applyInviteText),
     submit: () => joinAction.run({isServerConfirmed: false}),
     confirmServer: () => joinAction.run({isServerConfirmed: true}),
     cancelServer: () => setIsConfirmingServer(false),

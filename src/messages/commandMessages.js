@@ -83,7 +83,7 @@ const STATUS_LABELS = {
 
 const REASON_TEXTS = {
   CONTROL_TAKEN_BACK: 'The guest has taken back control.',
-  COMMAND_EXPIRED: 'The guest’s phone didn’t answer in time. Try again.',
+  COMMAND_EXPIRED: 'No answer from the guest. Try again.',
   COUNTDOWN_CANCELLED: 'The countdown was cancelled.',
   LIVE_SCREEN_INACTIVE: 'Ask the guest to open Cueline’s Live screen.',
   NOT_CONNECTED: 'Not sent, because this phone is disconnected from the server.',

@@ -29,7 +29,7 @@ const ERROR_TEXTS = {
 const CODE_ERROR_ADVICE = {
   CODE_INCOMPLETE: 'You can also paste the invite link.',
   CODE_AMBIGUOUS: 'Codes never contain O, 0, I or 1. Check those characters.',
-  SESSION_NOT_FOUND: 'Check the code, or ask your producer for a new one.',
+  SESSION_NOT_FOUND: 'Check the code with your producer.',
   SESSION_FULL: 'Ask your producer to make room for you.',
   SESSION_LOCKED: 'Ask your producer to unlock it, then try again.',
   PARTICIPANT_REMOVED: 'Ask your producer for a new invite.',

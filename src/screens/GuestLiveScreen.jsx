@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import {LiveView} from '../components/live/LiveView';
 import {DarkThemeProvider} from '../context/ThemeContext';
 import {useGuestBroadcast} from '../hooks/useGuestBroadcast';
+import {useIsStreamActive} from '../hooks/useIsStreamActive';
 import {useSessionClient} from '../hooks/useSessionClient';
 import {useStore} from '../hooks/useStore';
 import {getSessionErrorText} from '../messages/sessionMessages';
@@ -10,6 +11,7 @@ import {ConfirmActionSheet} from '../modals/ConfirmActionSheet';
 
 const GuestLive = ({guest, membership}) => {
   const {broadcast, profile, session} = useGuestBroadcast(guest, membership);
+  const isStreamActive = useIsStreamActive();
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
   const confirmLeave = () => setIsConfirmingLeave(true);
   const leaveEndedSession = () => guest.leave().catch(confirmLeave);
@@ -21,7 +23,7 @@ const GuestLive = ({guest, membership}) => {
         profile={profile}
         session={session}
         closeLabel="Leave session"
-        onClose={session.endReason ? leaveEndedSession : confirmLeave}
+        onClose={session.endReason && !isStreamActive ? leaveEndedSession : confirmLeave}
       />
       <ConfirmActionSheet
         isVisible={isConfirmingLeave}

@@ -8,11 +8,14 @@ import {Screen} from '../components/Screen';
 import {JoinedSessionBanner} from '../components/sessions/JoinedSessionBanner';
 import {JoinForm} from '../forms/JoinForm';
 import {useAuth} from '../hooks/useAuth';
+import {useIsShortWindow} from '../hooks/useIsShortWindow';
 import {useJoinForm} from '../hooks/useJoinForm';
 import {OtherServerSheet} from '../modals/OtherServerSheet';
 import {QrScannerModal} from '../modals/QrScannerModal';
 import {ServerSheet} from '../modals/ServerSheet';
 import {formatServerUrl} from '../utils/format';
+
+const TITLE = 'Join a session';
 
 function getInstruction({isFromLink, isNewServer, serverUrl}) {
   if (isNewServer) {
@@ -39,6 +42,7 @@ function useOpenLive(navigation, isRootScreen) {
 
 export const JoinScreen = ({navigation, route}) => {
   const {user} = useAuth();
+  const isShortWindow = useIsShortWindow();
   const [isScanning, setIsScanning] = useState(false);
   const [isChoosingServer, setIsChoosingServer] = useState(false);
   const isRootScreen = Boolean(user?.isAnonymous);
@@ -59,20 +63,17 @@ export const JoinScreen = ({navigation, route}) => {
 
   return (
     <Screen
+      title={isShortWindow ? TITLE : undefined}
       onBack={isRootScreen ? undefined : goBack}
       actions={isRootScreen ? settingsButton : undefined}>
       {!form.isJoining && <JoinedSessionBanner onReturn={openLive} />}
-      <AppText role="heading" variant="display">
-        Join a session
-      </AppText>
+      {!isShortWindow && (
+        <AppText role="heading" variant="display">
+          {TITLE}
+        </AppText>
+      )}
       <AppText color="secondaryText">{getInstruction(form)}</AppText>
-      <JoinForm form={form} />
-      <Button
-        label="Scan QR code"
-        icon="qrcode-scan"
-        disabled={form.isJoining}
-        onPress={() => setIsScanning(true)}
-      />
+      <JoinForm form={form} onScan={() => setIsScanning(true)} />
       {!form.serverUrl && (
         <Button
           label="Enter server address"
@@ -83,8 +84,8 @@ export const JoinScreen = ({navigation, route}) => {
       <ServerSheet isVisible={isChoosingServer} onClose={() => setIsChoosingServer(false)} />
       <QrScannerModal
         isVisible={isScanning}
-        hint="Point the camera at the session’s QR code"
-        onScan={form.applyScannedText}
+        hint="Point at the session’s QR code"
+        onScan={form.applyInviteText}
         onClose={() => setIsScanning(false)}
       />
       <OtherServerSheet

@@ -67,7 +67,7 @@ export const SessionScreen = ({navigation, route}) => {
         <Banner
           icon="lock"
           title="Session locked"
-          message="No new guests can join."
+          message="Nobody new can join."
           action={<Button label="Unlock" isSmall onPress={toggleLock} />}
         />
       )}

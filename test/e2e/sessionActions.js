@@ -1,17 +1,7 @@
 import {expect} from './support/fixtures';
+import {getButton, getByRole, getStatus, getText, getTextbox} from './support/locators';
 
-/** Screens under the top one stay in the document, so locators match only what is visible. */
-export function getByRole(page, role, name) {
-  return page.getByRole(role, {name, exact: true}).filter({visible: true});
-}
-
-export const getButton = (page, name) => getByRole(page, 'button', name);
-export const getStatus = (page, name) => getByRole(page, 'status', name);
 export const getGuestRow = (page, guestName) => getButton(page, new RegExp(`^${guestName}`));
-
-export function getText(page, text) {
-  return page.getByText(text, {exact: true}).filter({visible: true});
-}
 
 export function openSessionsTab(page) {
   return getByRole(page, 'tab', 'Sessions').click();
@@ -28,8 +18,8 @@ export async function createSession(page, profileName) {
 }
 
 export async function submitJoinForm(page, code, guestName) {
-  await getByRole(page, 'textbox', 'Session code').fill(code);
-  await getByRole(page, 'textbox', 'Your name').fill(guestName);
+  await getTextbox(page, 'Session code').fill(code);
+  await getTextbox(page, 'Your name').fill(guestName);
   await getButton(page, 'Join').click();
 }
 

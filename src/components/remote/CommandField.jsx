@@ -21,7 +21,7 @@ export const CommandField = ({label, command, children}) => {
       )}
       {children}
       {failureText && (
-        <AppText variant="label" color="secondaryText" style={children && styles.failure}>
+        <AppText variant="label" color="error" style={children && styles.failure}>
           {failureText}
         </AppText>
       )}

@@ -10,11 +10,21 @@ import {CommandField} from './CommandField';
 
 const FIELDS = ['micMuted', 'isTallyEnabled', 'isStreaming'];
 
+function getStreamAction({runState}, latestCommand) {
+  if (isRunActive({state: runState})) {
+    return {label: 'Stop stream', variant: 'live', value: false};
+  }
+  if (latestCommand?.status === 'pending' && latestCommand.value) {
+    return {label: 'Cancel start', variant: 'secondary', value: false};
+  }
+  return {label: 'Start stream', variant: 'primary', value: true};
+}
+
 /** Mute, tally, and start or stop, which stay under the thumb while the settings scroll. */
 export const StreamControls = ({remote}) => {
   const {state, commands, sendCommand, disabled} = remote;
   const {micMuted} = state.camera;
-  const isStreaming = isRunActive({state: state.runState});
+  const streamAction = getStreamAction(state, commands.isStreaming);
   const newestCommand = getNewestCommand(commands, FIELDS);
   const visibleCommands = FIELDS.map(field => commands[field]).filter(
     command => command && (command === newestCommand || command.status !== 'applied'),
@@ -53,10 +63,10 @@ export const StreamControls = ({remote}) => {
           style={styles.button}
         />
         <Button
-          label={isStreaming ? 'Stop stream' : 'Start stream'}
-          variant={isStreaming ? 'live' : 'primary'}
+          label={streamAction.label}
+          variant={streamAction.variant}
           disabled={disabled}
-          onPress={() => sendCommand('isStreaming', !isStreaming)}
+          onPress={() => sendCommand('isStreaming', streamAction.value)}
           style={styles.button}
         />
       </View>

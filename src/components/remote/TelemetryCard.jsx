@@ -4,6 +4,7 @@ import {spacing} from '../../../assets/styles/layout';
 import {useGuestTelemetry} from '../../hooks/useGuestTelemetry';
 import {getSuggestedLatencyMs} from '../../streaming/linkHealth';
 import {getBitrateParts, getVideoLabels} from '../../utils/format';
+import {AppText} from '../AppText';
 import {BitrateGraph} from '../BitrateGraph';
 import {Button} from '../Button';
 import {Card} from '../Card';
@@ -12,6 +13,13 @@ import {StatRow} from '../StatRow';
 import {Tag} from '../Tag';
 import {DeviceStatus} from './DeviceStatus';
 import {GuestAudioLevel} from './GuestAudioLevel';
+
+const RTT_PEAK_RECORD_COUNT = 10;
+
+/** Advice follows the recent peak, so that it does not come and go and shift the controls below. */
+function getPeakRttMs(history) {
+  return Math.max(...history.slice(-RTT_PEAK_RECORD_COUNT).map(({rttMs}) => rttMs));
+}
 
 function buildStats(record) {
   return [
@@ -28,7 +36,9 @@ export const TelemetryCard = ({guest, remote}) => {
   // An idle phone sends records for the audio level only.
   const record = latest?.linkHealth ? latest : null;
   const measuredFps = typeof record?.fps === 'number' ? Math.round(record.fps) : null;
-  const suggestedLatencyMs = record && getSuggestedLatencyMs(record);
+  const linkRecord = record && {...record, rttMs: getPeakRttMs(history)};
+  const suggestedLatencyMs = linkRecord && getSuggestedLatencyMs(linkRecord);
+  const valuesKbps = history.map(({sendKbps}) => sendKbps);
 
   return (
     <Card style={styles.card}>
@@ -36,11 +46,14 @@ export const TelemetryCard = ({guest, remote}) => {
         <StatRow stats={buildStats(record)} style={styles.flexible} />
         <StatRow stats={[{label: 'FPS', value: measuredFps}]} style={styles.fps} />
       </View>
-      <BitrateGraph
-        valuesKbps={history.map(({sendKbps}) => sendKbps)}
-        height={48}
-        color={record ? 'success' : 'track'}
-      />
+      <View style={styles.graph}>
+        <BitrateGraph valuesKbps={valuesKbps} height={48} color={record ? 'success' : 'track'} />
+        {!valuesKbps.some(Boolean) && (
+          <AppText variant="label" color="secondaryText" isCompact style={styles.emptyGraph}>
+            {state.runState === 'live' ? 'Waiting for figures' : 'Not streaming'}
+          </AppText>
+        )}
+      </View>
       <GuestAudioLevel levelDb={latest?.audioLevelDb} isMuted={state.camera.micMuted} />
       <View style={styles.format}>
         <View style={styles.tags}>
@@ -50,7 +63,7 @@ export const TelemetryCard = ({guest, remote}) => {
         </View>
         <DeviceStatus state={state} />
       </View>
-      <LinkHealth telemetry={record} />
+      <LinkHealth telemetry={linkRecord} />
       {suggestedLatencyMs !== null && (
         <Button
           label={`Set latency to ${suggestedLatencyMs} ms`}
@@ -67,7 +80,9 @@ const styles = StyleSheet.create({
   card: {gap: 10},
   stats: {flexDirection: 'row', gap: spacing.xs},
   flexible: {flex: 1},
-  fps: {width: 36},
+  fps: {width: 40},
+  graph: {justifyContent: 'center'},
+  emptyGraph: {position: 'absolute', alignSelf: 'center'},
   format: {
     flexDirection: 'row',
     flexWrap: 'wrap',

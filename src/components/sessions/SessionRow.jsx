@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../../assets/styles/layout';
 import {useNow} from '../../hooks/useNow';
 import {getEndTitle, getExpiryText} from '../../messages/sessionMessages';
-import {formatMode} from '../../utils/format';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
 import {Icon} from '../Icon';
@@ -25,7 +24,7 @@ export const SessionRow = ({session, isHosted, onPress}) => {
       <Card style={styles.row}>
         <IconTile icon={isOpen ? 'account-group-outline' : 'history'} />
         <View style={styles.texts}>
-          <AppText variant="heading" numberOfLines={1}>
+          <AppText variant="heading" numberOfLines={2}>
             {session.name}
           </AppText>
           <AppText variant="label" color="secondaryText" numberOfLines={1}>
@@ -33,7 +32,6 @@ export const SessionRow = ({session, isHosted, onPress}) => {
           </AppText>
           <View style={styles.tags}>
             <Tag label={session.code} icon={isOpen && session.isLocked ? 'lock' : undefined} />
-            <Tag label={formatMode(session.mode)} />
             {isOpen && isHosted && (
               <Tag icon="account" label={`${session.guestCount} of ${session.maxGuestCount}`} />
             )}

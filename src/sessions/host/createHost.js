@@ -22,12 +22,14 @@ export function createHost({services, userId, api, socket, presence}) {
 
   const findSession = sessionId => store.getSnapshot().sessions.find(({id}) => id === sessionId);
 
-  function syncPresence({id, hostId, status}) {
+  function syncPresence(session) {
+    const {id, hostId, status} = session;
     if (hostId !== userId) {
       return;
     }
     if (status === 'open' && !presence.hasSession(id)) {
-      const onEnd = endReason => saveSession({...findSession(id), status: 'closed', endReason});
+      const onEnd = endReason =>
+        saveSession({...(findSession(id) ?? session), status: 'closed', endReason});
       presence.addSession(id, {onEnd});
     } else if (status === 'closed' && presence.hasSession(id)) {
       presence.removeSession(id);

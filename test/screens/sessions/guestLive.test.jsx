@@ -84,6 +84,16 @@ test('a closed session says so and stays Live', async () => {
   expect(getStateChip('Live')).toBeVisible();
 });
 
+test('leaving an ended session while still live asks first', async () => {
+  const {operator, runAction} = await renderLiveGuest();
+  await runAction(() => operator.host.closeSession(operator.session.id));
+
+  await pressButton('Leave session');
+  await pressSheetButton('Stay');
+
+  expect(getStateChip('Live')).toBeVisible();
+});
+
 test('a removed guest is told, and Done leads to Join', async () => {
   const {operator, runAction} = await renderLiveGuest();
   await runAction(() => operator.host.removeGuest(operator.getGuests()[0]));

@@ -39,6 +39,15 @@ describe('Join', () => {
     expect(getCodeField()).toHaveDisplayValue('K7M4QX');
   });
 
+  test('Paste finds the invite in a copied message', async () => {
+    const {services} = await renderJoin();
+    services.clipboard.setText(`See you at 6! ${INVITE_URL}.`);
+
+    await pressButton('Paste invite');
+
+    expect(getCodeField()).toHaveDisplayValue('K7M4QX');
+  });
+
   test('another kind of QR is refused, and the typed code stays', async () => {
     await renderJoin();
     await fillField('Session code', 'K7M');

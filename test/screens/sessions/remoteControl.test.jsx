@@ -143,6 +143,16 @@ test('starts, puts on air and stops the guest', async () => {
   expect(phone.getRunState()).toBe('idle');
 });
 
+test('the operator can cancel a start during its countdown', async () => {
+  const {phone} = await renderRemoteControl();
+  await pressButton('Start stream');
+
+  await pressButton('Cancel start');
+  await advanceTime(3500);
+
+  expect(phone.getRunState()).toBe('idle');
+});
+
 test('a cue leaves the field once the guest shows it', async () => {
   await renderRemoteControl();
 
