@@ -783,6 +783,7 @@ components:
         thermalState: {type: string, maxLength: 32}
         isTallyEnabled: {type: boolean}
         cueText: {$ref: '#/components/schemas/CueText'}
+        isCameraReady: {type: boolean}
         isInPhoneCall: {type: boolean}
         isLiveScreenActive: {type: boolean}
 
