@@ -2,14 +2,17 @@ const {expireCommands} = require('../services/commandService');
 const {flushHeartbeats, markParticipantsOffline} = require('../services/presenceService');
 const {expireSessions} = require('../services/sessionService');
 
-/** Reports what stored timestamps say has timed out. Safe to run in several processes at once. */
+/**
+ * Reports what stored timestamps say has timed out. Safe to run in several processes at once. It does
+ * not wait for snapshots, because a backlog of them would delay heartbeats and so cause more.
+ */
 async function applyTimeouts(notifier) {
   // Heartbeats go first, so that a queued one prevents its participant from going offline.
-  await notifier.publishSessions(await flushHeartbeats());
-  await notifier.publishSessions(await markParticipantsOffline());
-  await notifier.publishSessions(await expireSessions());
+  notifier.publishSessions(await flushHeartbeats());
+  notifier.publishSessions(await markParticipantsOffline());
+  notifier.publishSessions(await expireSessions());
   (await expireCommands()).forEach(notifier.sendCommandUpdate);
-  await notifier.retryFailedSyncs();
+  notifier.retryFailedSyncs();
 }
 
 module.exports = {applyTimeouts};

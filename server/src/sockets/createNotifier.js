@@ -51,12 +51,9 @@ function createNotifier(io) {
     },
     sendTelemetry({sessionId, userId, hostId}, telemetry) {
       const room = getParticipantRoom(sessionId, hostId);
-      io.to(room).emit('telemetry', {
-        ...telemetry,
-        sessionId,
-        userId,
-        at: new Date().toISOString(),
-      });
+      // Extended in place: a spread copy doubles the cost of building the most frequent event.
+      Object.assign(telemetry, {sessionId, userId, at: new Date().toISOString()});
+      io.to(room).emit('telemetry', telemetry);
     },
     sendCommand(command) {
       const room = getParticipantRoom(command.sessionId, command.targetUserId);
