@@ -91,14 +91,16 @@ export const CameraPanel = ({broadcast, actions, isStartBlocked, onClose}) => {
           </View>
         </View>
         <WhiteBalanceControl {...controlProps} value={camera} onChange={changeSetting} />
+        <View style={styles.footer}>
+          {' '}
+          <Button
+            {...streamButtonProps}
+            onPress={toggleStream}
+            variant={isStart ? 'primary' : 'live'}
+            isSmall={isShortWindow}
+          />
+        </View>
       </ScrollView>
-      <Button
-        {...streamButtonProps}
-        onPress={toggleStream}
-        variant={isStart ? 'primary' : 'live'}
-        isSmall={isShortWindow}
-        style={styles.streamButton}
-      />
     </View>
   );
 };
@@ -114,8 +116,8 @@ const styles = StyleSheet.create({
   sidePanel: {width: '45%', minWidth: 310, maxWidth: 380, borderBottomLeftRadius: radii.sheet},
   header: {flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg},
   toggle: {flexGrow: 1, flexShrink: 1},
-  controls: {paddingHorizontal: spacing.lg},
+  controls: {flexGrow: 1, paddingHorizontal: spacing.lg},
   sliders: {flexDirection: 'row', gap: spacing.xl, marginTop: spacing.sm},
   slider: {flex: 1},
-  streamButton: {marginTop: spacing.xs, marginHorizontal: spacing.lg},
+  footer: {marginTop: 'auto', paddingTop: spacing.md},
 });

@@ -27,7 +27,7 @@ export const CountdownCard = ({countdownSec, onCancel}) => (
         </AppText>
       </View>
     </View>
-    <Button label="Cancel" isSmall onPress={onCancel} />
+    <Button label="Cancel" isSmall onPress={onCancel} style={styles.cancel} />
   </OverlayCard>
 );
 
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: darkColors.live,
   },
+  cancel: {borderColor: darkColors.overlayText},
   texts: {flex: 1},
 });
