@@ -5,11 +5,11 @@ import {measureCapacityKbps} from './measureCapacityKbps';
 const HISTORY_MS = 5000;
 
 // Repairing a random loss takes a round trip, and more of them the lossier the link is.
-const STALL_ROUND_TRIPS = 1.6;
-const STALL_ROUND_TRIPS_PER_RETRANSMIT_PCT = 0.55;
+const STALL_ROUND_TRIPS = 1.5;
+const STALL_ROUND_TRIPS_PER_RETRANSMIT_PCT = 0.5;
 const MIN_REPAIR_ROUND_TRIP_MS = 80;
 
-const OVERLOAD_RTT_RISE_MS = 90;
+const OVERLOAD_RTT_RISE_MS = 100;
 
 // A short queue overflows before it adds much delay.
 const OVERLOAD_RETRANSMIT_PCT = 35;
@@ -17,7 +17,7 @@ const OVERLOAD_WINDOW_MS = 500;
 
 const MIN_BACKLOG_LIMIT_MS = 400;
 
-const DRAINED_BACKLOG_MS = 55;
+const DRAINED_BACKLOG_MS = 50;
 const DRAINED_HOLD_MS = 160;
 
 /** `sendBufferMs` ends at the newest packet, and a sample can miss its peak. */
@@ -55,8 +55,13 @@ export function createLinkMonitor() {
     return roundTripCount * Math.max(baseRttMs, MIN_REPAIR_ROUND_TRIP_MS);
   }
 
-  function isQueueFull(sample, baseRttMs) {
+  /** An outage brings no ACKs, and says nothing about the capacity that follows it. */
+  function isOverloaded(sample, {baseRttMs, isLate}) {
+    if (sample.receivedAckCount === previous.receivedAckCount) {
+      return false;
+    }
     return (
+      isLate ||
       sample.rttMs - baseRttMs > OVERLOAD_RTT_RISE_MS ||
       getRetransmitPct(sample, OVERLOAD_WINDOW_MS) > OVERLOAD_RETRANSMIT_PCT
     );
@@ -81,6 +86,7 @@ export function createLinkMonitor() {
       const baseRttMs = history.getMinimum(getRoundTripMs);
       const backlogMs = stats.sendBufferMs - baseRttMs;
       const backlogLimitMs = Math.max(stats.sendLatencyMs, MIN_BACKLOG_LIMIT_MS);
+      const isLate = backlogMs > backlogLimitMs;
       const hasBacklog = backlogMs > DRAINED_BACKLOG_MS;
       if (hasBacklog) {
         lastBacklogAtMs = timeMs;
@@ -95,8 +101,8 @@ export function createLinkMonitor() {
         backlogLimitMs,
         capacityKbps,
         drainMs: capacityKbps && (stats.sendBufferByteCount * 8) / capacityKbps - baseRttMs,
-        isStalled: backlogMs > getStallBacklogMs(sample, baseRttMs),
-        isOverloaded: backlogMs > backlogLimitMs || (hasBacklog && isQueueFull(sample, baseRttMs)),
+        isStalled: isLate || backlogMs > getStallBacklogMs(sample, baseRttMs),
+        isOverloaded: hasBacklog && isOverloaded(sample, {baseRttMs, isLate}),
         isDrained: timeMs - lastBacklogAtMs >= DRAINED_HOLD_MS,
         hasDroppedPacket: hasDroppedPacket(sample, backlogMs),
       };

@@ -1,13 +1,14 @@
 export const MIN_BITRATE_KBPS = 150;
 
 /** Leaves room for packet headers and retransmissions, and lets a keyframe's queue drain. */
-const CAPACITY_SHARE = 0.76;
+const CAPACITY_SHARE = 0.78;
 
 /** Covers the default keyframe interval, after which the next keyframe measures the link again. */
-const CAPACITY_LIFETIME_MS = 2100;
+const CAPACITY_LIFETIME_MS = 2500;
 
-const CONGESTED_DRAIN_MS = 200;
-const CONGESTED_BACKLOG_LIMIT_MS = 160;
+/** A keyframe at a rate that fits the link drains in about 150 ms. */
+const CONGESTED_DRAIN_MS = 170;
+const CONGESTED_BACKLOG_LIMIT_MS = 180;
 
 /** One measurement is noisy, so without congestion the target only moves part of the way to it. */
 const MEASUREMENT_WEIGHT = 0.4;
@@ -17,7 +18,7 @@ const BACKOFF_INTERVAL_MS = 1000;
 
 // The climb slows toward the ceiling, since a fall in capacity costs more frames at a higher rate.
 const CLIMB_ASYMPTOTE_RATIO = 1.2;
-const CLIMB_TIME_CONSTANT_MS = 10000;
+const CLIMB_TIME_CONSTANT_MS = 9500;
 const MIN_DOUBLING_MS = 1500;
 
 /**
@@ -46,6 +47,11 @@ export function createRatePolicy({maxBitrateKbps, audioBitrateKbps}) {
     }
   }
 
+  function getClimbKbpsPerMs() {
+    const headroomKbps = ceilingKbps * CLIMB_ASYMPTOTE_RATIO - targetKbps;
+    return Math.min(headroomKbps / CLIMB_TIME_CONSTANT_MS, targetKbps / MIN_DOUBLING_MS);
+  }
+
   function getNextTargetKbps(link, elapsedMs) {
     if (isCongested) {
       return Math.min(uncongestedKbps, limitKbps);
@@ -54,12 +60,7 @@ export function createRatePolicy({maxBitrateKbps, audioBitrateKbps}) {
       const weight = link.capacityKbps === null ? 0 : MEASUREMENT_WEIGHT;
       return targetKbps + (limitKbps - targetKbps) * weight;
     }
-    const climbKbps =
-      Math.min(
-        (ceilingKbps * CLIMB_ASYMPTOTE_RATIO - targetKbps) / CLIMB_TIME_CONSTANT_MS,
-        targetKbps / MIN_DOUBLING_MS,
-      ) * elapsedMs;
-    return Math.min(targetKbps + climbKbps, limitKbps);
+    return Math.min(targetKbps + getClimbKbpsPerMs() * elapsedMs, limitKbps);
   }
 
   function getBacklogLimitMs({drainMs, backlogLimitMs}) {

@@ -1,7 +1,7 @@
 import {PACKET_HEADER_BYTES, PACKET_PAYLOAD_BYTES, toKbps} from '../units';
 
 const MIN_BACKLOG_MS = 28;
-const MIN_BACKLOG_GROWTH_MS = 20;
+const MIN_BACKLOG_GROWTH_MS = 12;
 const MIN_WINDOW_MS = 55;
 const MAX_WINDOW_MS = 160;
 const MIN_ACK_COUNT = 3;

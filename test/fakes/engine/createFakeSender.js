@@ -1,9 +1,20 @@
 import {SILENT_LEVELS, SPEECH_LEVELS} from './audioLevels';
 
+const KEYFRAME_SHARE_OF_SECOND = 0.17;
+
+/** A keyframe is a burst, and the rest of its second is smaller, so each second has the set rate. */
+function getRateRatio(sinceKeyframeMs, durationMs) {
+  if (sinceKeyframeMs === 0) {
+    return (KEYFRAME_SHARE_OF_SECOND * 1000) / durationMs;
+  }
+  return sinceKeyframeMs < 1000 ? ((1 - KEYFRAME_SHARE_OF_SECOND) * 1000) / (1000 - durationMs) : 1;
+}
+
 /** Each setter stores its value in a field. Tests raise engine events through `callbacks`. */
 export function createFakeSender(callbacks) {
   let encodedFrameCount = 0;
   let skippedFrameCount = 0;
+  let sinceKeyframeMs = 0;
 
   const createSetter = field => value => {
     sender[field] = value;
@@ -61,6 +72,7 @@ export function createFakeSender(callbacks) {
         sender.connection.media = null;
       }
       sender.connection = connection;
+      sinceKeyframeMs = 0;
       if (connection) {
         connection.media = sender;
       }
@@ -93,7 +105,9 @@ export function createFakeSender(callbacks) {
       const encodedRatio = getEncodedFrameRatio(sendBufferMs);
       encodedFrameCount += frameCount * encodedRatio;
       skippedFrameCount += frameCount * (1 - encodedRatio);
-      return sender.videoBitrateKbps * encodedRatio + sender.audio.bitrateKbps;
+      const rateRatio = getRateRatio(sinceKeyframeMs, durationMs);
+      sinceKeyframeMs = (sinceKeyframeMs + durationMs) % (sender.video.keyframeSec * 1000);
+      return sender.videoBitrateKbps * rateRatio * encodedRatio + sender.audio.bitrateKbps;
     },
   };
   return sender;

@@ -27,6 +27,15 @@ describe('field scenario: a 4 Mbps stream on a link that falls to 1 Mbps', () =>
     expect(getTelemetry().fps).toBe(30);
   });
 
+  test('drops no more packets once it fits', async () => {
+    const {getTelemetry} = await startStreamOnSlowLink();
+    const {dropped} = getTelemetry();
+
+    await advanceTime(20000);
+
+    expect(getTelemetry().dropped).toBe(dropped);
+  });
+
   test('is back to 90% within 15 s of the link recovering', async () => {
     const {peer, sender} = await startStreamOnSlowLink();
 

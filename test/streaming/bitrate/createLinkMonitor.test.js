@@ -69,6 +69,12 @@ test.each([
   expect(link.isOverloaded).toBe(isOverloaded);
 });
 
+test('an outage is a stall and not overload', () => {
+  const link = monitorPhases({durationMs: 2000, ackedKbps: 0});
+
+  expect(link).toMatchObject({isStalled: true, isOverloaded: false});
+});
+
 test.each([
   [300, false],
   [500, true],
