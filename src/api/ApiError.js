@@ -1,6 +1,8 @@
+import {CodedError} from '../utils/CodedError';
+
 /** @typedef {import('./schema').components['schemas']['ErrorCode']} ServerErrorCode */
 
-export class ApiError extends Error {
+export class ApiError extends CodedError {
   /**
    * @param {object} details
    * @param {ServerErrorCode | 'NETWORK_ERROR' | 'UNEXPECTED_RESPONSE'} details.code
@@ -10,9 +12,8 @@ export class ApiError extends Error {
    * @param {number | null} [details.retryAfterSec] Set with RATE_LIMITED.
    */
   constructor({code, message = code, status = null, retryAfterSec = null}) {
-    super(message);
+    super(code, message);
     this.name = 'ApiError';
-    this.code = code;
     this.status = status;
     this.retryAfterSec = retryAfterSec;
   }

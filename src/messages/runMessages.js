@@ -5,7 +5,7 @@ import {getStreamErrorText} from './streamMessages';
 const WILDCARD_HOSTS = ['0.0.0.0', '::'];
 
 /** Returns the address that a caller dials to reach a listener on this phone. */
-export function formatListenerAddress({host, port}, ipAddress) {
+function formatListenerAddress({host, port}, ipAddress) {
   const reachableHost = WILDCARD_HOSTS.includes(host) ? ipAddress : host;
   return reachableHost ? formatAddress({host: reachableHost, port}) : `port ${port}`;
 }

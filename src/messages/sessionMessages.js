@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
 
 import {isAwaitingPassphrases} from '../sessions/sessionPassphrases';
@@ -5,8 +6,6 @@ import {MAX_RETRY_COUNT} from '../streaming/retryPolicy';
 import {formatAddress, formatBitrate} from '../utils/format';
 import {getAccountErrorText} from './accountMessages';
 import {getStreamErrorText} from './streamMessages';
-
-const ONE_MINUTE_MS = 60000;
 
 const ERROR_TEXTS = {
   CODE_INCOMPLETE: 'Enter all 6 characters of the code',
@@ -75,14 +74,14 @@ export function getEndTitle({endReason}) {
 
 export function getExpiryText({expiresAt}, nowMs) {
   const remainingMs = Date.parse(expiresAt) - nowMs;
-  return remainingMs < ONE_MINUTE_MS
+  return remainingMs < millisecondsInMinute
     ? 'Expires in under a minute'
     : `Expires in ${formatDistanceStrict(remainingMs, 0, {roundingMethod: 'floor'})}`;
 }
 
 export function getLastSeenText({lastSeenAt}, nowMs) {
   const elapsedMs = nowMs - Date.parse(lastSeenAt);
-  return elapsedMs < ONE_MINUTE_MS
+  return elapsedMs < millisecondsInMinute
     ? 'Last seen just now'
     : `Last seen ${formatDistanceStrict(elapsedMs, 0, {roundingMethod: 'floor'})} ago`;
 }

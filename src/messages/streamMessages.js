@@ -1,4 +1,4 @@
-import {formatAddress, formatCodec, formatFps} from '../utils/format';
+import {formatAddress, formatCodec, formatFps, formatKbps} from '../utils/format';
 
 const describeAddress = endpoint => (endpoint ? formatAddress(endpoint) : 'the other side');
 
@@ -75,8 +75,8 @@ const UNKNOWN_ERROR_TEXT = {title: 'The stream stopped', message: 'Retry to conn
 const FALLBACK_VALUE_FORMATTERS = {
   codec: formatCodec,
   fps: formatFps,
-  resolution: resolution => resolution,
-  bitrateKbps: bitrateKbps => `${bitrateKbps} kbps`,
+  resolution: String,
+  bitrateKbps: formatKbps,
 };
 
 const LINK_HEALTH_TEXTS = {

@@ -1,9 +1,15 @@
-/** Returns `enqueue(task)`, which runs asynchronous tasks one at a time and returns each result. */
+import {ignoreFailure} from './ignoreFailure';
+
+/**
+ * Returns `enqueue(task)`, which runs asynchronous tasks one at a time and returns each result.
+ * A failure reaches only a caller that awaits it, and later tasks still run.
+ */
 export function createTaskQueue() {
-  let previousResult = Promise.resolve();
+  let queueTail = Promise.resolve();
 
   return function enqueue(task) {
-    previousResult = previousResult.then(task, task);
-    return previousResult;
+    const result = queueTail.then(() => task());
+    queueTail = result.catch(ignoreFailure);
+    return result;
   };
 }

@@ -1,5 +1,5 @@
 /** Splits `text` at the first `separator`. The second part is empty when there is none. */
-export function splitOnce(text, separator) {
+function splitOnce(text, separator) {
   const index = text.indexOf(separator);
   return index === -1 ? [text, ''] : [text.slice(0, index), text.slice(index + separator.length)];
 }
