@@ -11,8 +11,10 @@ export async function readAccount({storage, secretStore}) {
   if (!account) {
     return null;
   }
-  const token = account.user && (await secretStore.getSecret(getTokenKey(account.user)));
-  return {serverUrl: account.serverUrl, user: token ? account.user : null, token};
+  const {serverUrl, user} = account;
+  // Without a readable token the user signs in again, on the same server.
+  const token = user && (await secretStore.getSecret(getTokenKey(user)).catch(() => null));
+  return {serverUrl, user: token ? user : null, token};
 }
 
 /** The user and the server share one record, so a token is never paired with another server. */

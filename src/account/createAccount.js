@@ -1,12 +1,15 @@
+import {CodedError} from '../utils/CodedError';
 import {createStore} from '../utils/createStore';
+import {createTaskQueue} from '../utils/createTaskQueue';
+import {ignoreFailure} from '../utils/ignoreFailure';
 import {deleteToken, deleteUserData, readAccount, writeAccount} from './accountStorage';
 
 const SIGNED_OUT = {user: null, token: null};
 
-/** For requests that the app can do without, as it must while offline. */
-const ignoreFailure = () => {};
-
-/** Holds the server address, the signed-in user and the API client for that pair. */
+/**
+ * Holds the server address, the signed-in user and the API client for that pair. Each pair has its
+ * own client, so a response from any other client is late. Changes to storage run one at a time.
+ */
 export function createAccount(services) {
   const store = createStore({
     isLoaded: false,
@@ -15,7 +18,8 @@ export function createAccount(services) {
     api: null,
     isTokenRevoked: false,
   });
-  const getApi = () => store.getSnapshot().api;
+  const enqueue = createTaskQueue();
+  const isCurrentApi = api => api === store.getSnapshot().api;
 
   function reportUnauthorized() {
     if (store.getSnapshot().user) {
@@ -27,19 +31,25 @@ export function createAccount(services) {
     const api = services.createApiClient({
       serverUrl,
       token,
-      onUnauthorized: () => api === getApi() && reportUnauthorized(),
+      onUnauthorized: () => isCurrentApi(api) && reportUnauthorized(),
     });
     store.update({isLoaded: true, serverUrl, user, token, api, isTokenRevoked});
   }
 
-  /** Stores the user that `requestUser` returns, unless the account changed meanwhile. */
+  async function replaceAccount(account) {
+    await writeAccount(services, account);
+    activateAccount(account);
+  }
+
   async function updateUser(requestUser) {
     const {api, serverUrl, token} = store.getSnapshot();
     const user = await requestUser(api);
-    if (api === getApi()) {
-      store.update({user});
-      await writeAccount(services, {serverUrl, user, token});
-    }
+    await enqueue(async () => {
+      if (isCurrentApi(api)) {
+        store.update({user});
+        await writeAccount(services, {serverUrl, user, token});
+      }
+    });
   }
 
   async function load() {
@@ -47,6 +57,7 @@ export function createAccount(services) {
     const account = await readAccount(services).catch(() => null);
     activateAccount(account ?? {serverUrl: services.config.defaultServerUrl, ...SIGNED_OUT});
     if (account?.user) {
+      // The stored user serves while offline.
       updateUser(api => api.getMe()).catch(ignoreFailure);
     }
   }
@@ -55,9 +66,13 @@ export function createAccount(services) {
   async function signIn(requestCredentials) {
     const {api, serverUrl} = store.getSnapshot();
     const {user, token} = await requestCredentials(api);
-    await writeAccount(services, {serverUrl, user, token});
-    activateAccount({serverUrl, user, token});
-    return store.getSnapshot();
+    return enqueue(async () => {
+      if (!isCurrentApi(api)) {
+        throw new CodedError('ACCOUNT_CHANGED', 'The user or the server changed during sign-in');
+      }
+      await replaceAccount({serverUrl, user, token});
+      return store.getSnapshot();
+    });
   }
 
   async function signOut() {
@@ -67,23 +82,29 @@ export function createAccount(services) {
     }
     // An anonymous user cannot sign in again, so nothing of theirs is kept.
     await (user.isAnonymous ? deleteUserData(services, user) : deleteToken(services, user));
-    await writeAccount(services, {serverUrl, ...SIGNED_OUT});
-    activateAccount({serverUrl, ...SIGNED_OUT, isTokenRevoked});
+    await replaceAccount({serverUrl, ...SIGNED_OUT, isTokenRevoked});
+    // Signing out works offline, because the only copy of the token is already deleted.
     api.logOut().catch(ignoreFailure);
   }
 
   async function changeServer(serverUrl) {
     await signOut();
-    await writeAccount(services, {serverUrl, ...SIGNED_OUT});
-    activateAccount({serverUrl, ...SIGNED_OUT});
+    await replaceAccount({serverUrl, ...SIGNED_OUT});
+  }
+
+  /** The server closes the socket before it responds, so the user may be signed out by now. */
+  async function removeDeletedUser(deletedUser) {
+    await deleteUserData(services, deletedUser);
+    const {serverUrl, user} = store.getSnapshot();
+    if (!user || user.id === deletedUser.id) {
+      await replaceAccount({serverUrl, ...SIGNED_OUT});
+    }
   }
 
   async function deleteAccount() {
-    const {api, serverUrl, user} = store.getSnapshot();
+    const {api, user} = store.getSnapshot();
     await api.deleteMe();
-    await deleteUserData(services, user);
-    await writeAccount(services, {serverUrl, ...SIGNED_OUT});
-    activateAccount({serverUrl, ...SIGNED_OUT});
+    await enqueue(() => removeDeletedUser(user));
   }
 
   return {
@@ -93,8 +114,8 @@ export function createAccount(services) {
     signInAsGuest: () => signIn(api => api.createGuest()),
     setDisplayName: displayName => updateUser(api => api.updateMe({displayName})),
     reportUnauthorized,
-    signOut,
-    changeServer,
+    signOut: () => enqueue(signOut),
+    changeServer: serverUrl => enqueue(() => changeServer(serverUrl)),
     deleteAccount,
   };
 }

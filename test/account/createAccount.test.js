@@ -1,5 +1,6 @@
 import {createAccount} from '../../src/account/createAccount';
 import {getOwnerKey} from '../../src/utils/ownerKeys';
+import {buildUser} from '../fakes/builders';
 import {MAILED_CODE} from '../fakes/createFakeBackend';
 import {createFakeServices} from '../fakes/createFakeServices';
 
@@ -102,4 +103,64 @@ test('keeps the data of other users when an account is deleted', async () => {
   await account.deleteAccount();
 
   expect(await services.secretStore.listKeys()).toEqual([otherKey]);
+});
+
+test('keeps the chosen server when the token cannot be read', async () => {
+  await account.changeServer(OTHER_SERVER_URL);
+  await signIn();
+  jest.spyOn(services.secretStore, 'getSecret').mockRejectedValue(new Error('decryption failed'));
+
+  expect(await openAccount()).toMatchObject({serverUrl: OTHER_SERVER_URL, user: null});
+});
+
+describe('a late response', () => {
+  /** Returns the function that answers the next call of the client method `methodName`. */
+  function deferResponse(methodName) {
+    let sendResponse;
+    const response = new Promise(resolve => (sendResponse = resolve));
+    services.backend.setNextResponse(methodName, () => response);
+    return sendResponse;
+  }
+
+  test.each([
+    ['a guest who joined', () => account.signInAsGuest()],
+    ['a server that was chosen', () => account.changeServer(OTHER_SERVER_URL)],
+  ])('to a sign-in does not replace %s meanwhile', async (_title, changeAccount) => {
+    const sendResponse = deferResponse('verifyCode');
+    const pendingSignIn = signIn();
+    await changeAccount();
+    const expected = account.store.getSnapshot();
+
+    sendResponse(services.backend.issueToken(buildUser()));
+
+    await expect(pendingSignIn).rejects.toMatchObject({code: 'ACCOUNT_CHANGED'});
+    expect(account.store.getSnapshot()).toBe(expected);
+  });
+
+  test('to a name change does not store the token again during a sign-out', async () => {
+    const {user} = await signIn();
+    const sendResponse = deferResponse('updateMe');
+    const pendingChange = account.setDisplayName('Dana Reyes');
+    jest.spyOn(services.storage, 'setItem').mockImplementationOnce(() => {
+      sendResponse(user);
+      return new Promise(setImmediate);
+    });
+
+    await Promise.all([account.signOut(), pendingChange]);
+
+    expect(await services.secretStore.listKeys()).toEqual([]);
+  });
+
+  test('to a deletion does not sign out the next user', async () => {
+    await signIn();
+    const sendResponse = deferResponse('deleteMe');
+    const pendingDeletion = account.deleteAccount();
+    await account.signOut();
+    const {user} = await account.signInAsGuest();
+
+    sendResponse();
+    await pendingDeletion;
+
+    expect(account.store.getSnapshot().user).toBe(user);
+  });
 });

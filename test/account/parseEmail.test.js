@@ -5,6 +5,7 @@ test.each([
   '“dana@example.com”',
   'Dana Reyes <dana@example.com>',
   'mailto:dana@example.com',
+  '\u202Adana@example.com\u202C',
 ])('reads %j as the plain address', text => {
   expect(parseEmail(text)).toBe('dana@example.com');
 });

@@ -33,3 +33,9 @@ test('accepts HTTP in a debug build', () => {
     serverUrl: 'http://localhost:3000',
   });
 });
+
+test('takes the server from a pasted invite link', () => {
+  expect(parseServerUrl('https://live.example.com/join/K7M4QX', {isHttpAllowed: false})).toEqual({
+    serverUrl: 'https://live.example.com',
+  });
+});
