@@ -1,3 +1,4 @@
+import {compareNewestFirst} from '../utils/compareNewestFirst';
 import {createStore} from '../utils/createStore';
 import {createUuid} from '../utils/createUuid';
 import {getOwnerKey} from '../utils/ownerKeys';
@@ -23,9 +24,6 @@ function parseProfileRecord(text) {
     return null;
   }
 }
-
-const compareNewestFirst = (first, second) =>
-  Date.parse(second.createdAt) - Date.parse(first.createdAt);
 
 /**
  * Stores the profiles of the user `ownerId`. Each has its own storage record, so a save never

@@ -1,3 +1,4 @@
+import {CodedError} from '../utils/CodedError';
 import {trimPastedText} from '../utils/trimPastedText';
 import {DEFAULT_KEY_LENGTH, DEFAULT_LATENCY_MS, LATENCY_MS_RANGE} from './profileOptions';
 import {validateEndpoint} from './profileSchema';
@@ -10,12 +11,11 @@ const CALL_MODE_ALIASES = {client: 'caller', server: 'listener'};
 const AUTHORITY_PATTERN = /^srt:\/\/([^/?]*?)(?::([^:\]/?]*))?(?:[/?]|$)/i;
 
 /** The message omits the link, because a link may hold a passphrase. */
-class SrtUrlError extends Error {
+class SrtUrlError extends CodedError {
   constructor(field, code) {
-    super(`SRT link field "${field}" failed validation with ${code}`);
+    super(code, `SRT link field "${field}" failed validation with ${code}`);
     this.name = 'SrtUrlError';
     this.field = field;
-    this.code = code;
   }
 }
 

@@ -80,7 +80,7 @@ const mediaKeys = {
 };
 
 const profileSchema = Joi.object({
-  name: Joi.string().trim().empty('').max(MAX_NAME_LENGTH),
+  name: Joi.string().replace(/\s+/g, ' ').trim().empty('').max(MAX_NAME_LENGTH),
   mode: Joi.valid(...MODES),
   outbound: Joi.when('mode', {is: 'player', then: Joi.valid(null), otherwise: endpointSchema}),
   inbound: Joi.when('mode', {is: 'streamer', then: Joi.valid(null), otherwise: endpointSchema}),

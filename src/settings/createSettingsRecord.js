@@ -1,14 +1,20 @@
 import {createStore} from '../utils/createStore';
+import {createTaskQueue} from '../utils/createTaskQueue';
 import {parseVersionedJson, stringifyVersionedJson} from '../utils/versionedJson';
 
 /** Keeps one object of settings under the storage key `key`. */
 export function createSettingsRecord({storage, key, defaults}) {
   const store = createStore({isLoaded: false, isUnreadable: false, values: defaults});
+  const enqueue = createTaskQueue();
+  const unsavedChanges = [];
+  let savedValues = defaults;
 
-  async function load() {
+  const getValues = () => Object.assign({}, savedValues, ...unsavedChanges);
+
+  async function readValues() {
     try {
-      const storedValues = parseVersionedJson(await storage.getItem(key));
-      store.update({isLoaded: true, values: {...defaults, ...storedValues}});
+      savedValues = {...defaults, ...parseVersionedJson(await storage.getItem(key))};
+      store.update({isLoaded: true, values: getValues()});
     } catch {
       store.update({isLoaded: true, isUnreadable: true});
     }
@@ -19,21 +25,26 @@ export function createSettingsRecord({storage, key, defaults}) {
     store.update({isUnreadable: false});
   }
 
-  /** Shows `changes` at once. When the write fails, it restores the previous values and rejects. */
+  async function writeChanges(changes) {
+    if (store.getSnapshot().isUnreadable) {
+      await backUpUnreadableRecord();
+    }
+    const values = {...savedValues, ...changes};
+    await storage.setItem(key, stringifyVersionedJson(values));
+    savedValues = values;
+  }
+
+  /** Shows `changes` at once. When the write fails, it withdraws them and rejects. */
   async function update(changes) {
-    const {values: previousValues, isUnreadable} = store.getSnapshot();
-    const values = {...previousValues, ...changes};
-    store.update({values});
+    unsavedChanges.push(changes);
+    store.update({values: getValues()});
     try {
-      if (isUnreadable) {
-        await backUpUnreadableRecord();
-      }
-      await storage.setItem(key, stringifyVersionedJson(values));
+      await enqueue(() => writeChanges(changes)).finally(() => unsavedChanges.shift());
     } catch (error) {
-      store.update({values: previousValues});
+      store.update({values: getValues()});
       throw error;
     }
   }
 
-  return {store, load, update};
+  return {store, load: () => enqueue(readValues), update};
 }

@@ -57,3 +57,9 @@ test('keeps the passphrase out of the error message', () => {
     expect.objectContaining({message: expect.not.stringContaining('secret')}),
   );
 });
+
+test('keeps an invisible character after the link out of the passphrase', () => {
+  const link = 'srt://studio.example.com:9000?passphrase=example-pass-01\u200B';
+
+  expect(parseSrtUrl(link).passphrase).toBe('example-pass-01');
+});

@@ -69,6 +69,12 @@ test('rejects a name of 41 characters', () => {
   });
 });
 
+test('replaces the tabs and line breaks in a name, which the server refuses', () => {
+  expect(validateProfile(buildProfile({name: 'Studio\tA\r\nnews'})).value.name).toBe(
+    'Studio A news',
+  );
+});
+
 test('requires both endpoints in a Duplex profile', () => {
   expect(validateProfile(buildProfile({mode: 'duplex', inbound: null})).errorCodes).toEqual({
     inbound: 'INVALID',

@@ -1,4 +1,5 @@
 import {createSettingsRecord} from '../../src/settings/createSettingsRecord';
+import {parseVersionedJson, stringifyVersionedJson} from '../../src/utils/versionedJson';
 import {createFakeStorage} from '../fakes/createFakeStorage';
 
 let storage;
@@ -15,6 +16,25 @@ test('restores the previous values when the write fails', async () => {
   await expect(record.update({theme: 'dark'})).rejects.toThrow('disk full');
 
   expect(record.store.getSnapshot().values).toEqual({theme: 'system'});
+});
+
+test('a failed write does not undo a later change', async () => {
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
+
+  await Promise.allSettled([record.update({theme: 'dark'}), record.update({theme: 'light'})]);
+
+  expect(record.store.getSnapshot().values).toEqual({theme: 'light'});
+});
+
+test('a change during the load keeps the other stored values', async () => {
+  await storage.setItem('settings', stringifyVersionedJson({latencyMs: 500}));
+
+  await Promise.all([record.load(), record.update({theme: 'dark'})]);
+
+  expect(parseVersionedJson(await storage.getItem('settings'))).toEqual({
+    latencyMs: 500,
+    theme: 'dark',
+  });
 });
 
 describe('an unreadable record', () => {
