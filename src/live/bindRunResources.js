@@ -1,5 +1,5 @@
+import {bindValue, combineCleanups} from '../utils/storeBindings';
 import {isRunActive} from './runState';
-import {bindValue, combineCleanups} from './storeBindings';
 
 /**
  * Keeps the screen awake and the app running in the background while a stream is active.

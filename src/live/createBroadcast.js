@@ -4,6 +4,7 @@ import {CodedError} from '../utils/CodedError';
 import {createStore} from '../utils/createStore';
 import {createTaskQueue} from '../utils/createTaskQueue';
 import {createUuid} from '../utils/createUuid';
+import {bindValue, combineCleanups} from '../utils/storeBindings';
 import {bindConnectionAlert} from './bindConnectionAlert';
 import {bindRunResources} from './bindRunResources';
 import {DEFAULT_CAMERA_STATE} from './cameraState';
@@ -12,7 +13,6 @@ import {createMediaAccess} from './createMediaAccess';
 import {createMicrophone} from './createMicrophone';
 import {createReturnFeed} from './createReturnFeed';
 import {isRunActive} from './runState';
-import {bindValue, combineCleanups} from './storeBindings';
 import {validateSetting} from './validateSetting';
 
 function createBroadcastStore(profile, position) {
@@ -34,6 +34,9 @@ function createBroadcastStore(profile, position) {
 /**
  * Returns everything that one Live screen runs: camera, microphone, outbound stream and, in Duplex,
  * the return feed. `profile` includes its passphrases. `getOrientation` is read at each start.
+ *
+ * `start` and `applySetting` wait for a busy camera. Their optional `assertAllowed` runs after that
+ * wait, and cancels the change by throwing.
  */
 export function createBroadcast({
   services,
@@ -74,9 +77,10 @@ export function createBroadcast({
     });
   }
 
-  function start() {
+  function start({assertAllowed} = {}) {
     const initialStopCount = stopCount;
     return enqueue(() => {
+      assertAllowed?.();
       if (stopCount !== initialStopCount) {
         throw new CodedError('START_CANCELLED', 'stop() was called before the queued start');
       }
@@ -124,24 +128,32 @@ export function createBroadcast({
     store.update({latencyMs});
   }
 
-  async function applySetting(field, value) {
-    validateSetting(field, value);
+  function applyQueuedSetting(field, value) {
     switch (field) {
-      case 'micMuted':
-        // Synchronous, so that muting never waits for a slow camera.
-        return microphone.setMuted(value);
       case 'latencyMs':
-        return enqueue(() => setLatencyMs(value));
+        return setLatencyMs(value);
       case 'position':
-        return enqueue(() => capture.switchCamera(value));
+        return capture.switchCamera(value);
       case 'codec':
       case 'resolution':
       case 'fps':
       case 'bitrateKbps':
-        return enqueue(() => capture.setVideoField(field, value));
+        return capture.setVideoField(field, value);
       default:
-        return enqueue(() => capture.setControlField(field, value));
+        return capture.setControlField(field, value);
     }
+  }
+
+  async function applySetting(field, value, {assertAllowed} = {}) {
+    validateSetting(field, value);
+    if (field === 'micMuted') {
+      // Synchronous, so that muting never waits for a slow camera.
+      return microphone.setMuted(value);
+    }
+    return enqueue(() => {
+      assertAllowed?.();
+      return applyQueuedSetting(field, value);
+    });
   }
 
   const unbind = combineCleanups([

@@ -10,6 +10,8 @@ const UNSUPPORTED_VIDEO_CODES = {
   bitrateKbps: 'BITRATE_ABOVE_CAP',
 };
 
+const CAMERA_FORMAT_FIELDS = ['resolution', 'fps'];
+
 function throwCameraError(cause) {
   throw new CodedError('CAMERA_FAILED', cause.message);
 }
@@ -85,7 +87,7 @@ export function createCapture({services, sender, outbound, store}) {
     const {effectiveVideo} = format;
     const hasChanged = field => effectiveVideo[field] !== previous.effectiveVideo[field];
     const isCameraAffected =
-      previous.isReady && ('position' in cameraChanges || ['resolution', 'fps'].some(hasChanged));
+      previous.isReady && ('position' in cameraChanges || CAMERA_FORMAT_FIELDS.some(hasChanged));
     const isEncoderAffected = Object.keys(effectiveVideo).some(hasChanged);
     let appliedChanges = cameraChanges;
 
@@ -115,8 +117,10 @@ export function createCapture({services, sender, outbound, store}) {
     }
     const format = resolveFormat(camera.position, {...requestedVideo, [field]: value});
     const {resolution, fps} = format.effectiveVideo;
-    const hasCameraFormat = capabilities.frameRatesByResolution[resolution].includes(fps);
-    if (format.effectiveVideo[field] !== value || !hasCameraFormat) {
+    const isFormatMissing =
+      CAMERA_FORMAT_FIELDS.includes(field) &&
+      !capabilities.frameRatesByResolution[resolution].includes(fps);
+    if (format.effectiveVideo[field] !== value || isFormatMissing) {
       throw new CodedError(UNSUPPORTED_VIDEO_CODES[field], `${field} ${value} is unsupported`);
     }
     await changeFormat(format);

@@ -1,6 +1,6 @@
 import {CodedError} from '../utils/CodedError';
+import {bindValue, combineCleanups} from '../utils/storeBindings';
 import {isRunActive} from './runState';
-import {bindValue, combineCleanups} from './storeBindings';
 
 /** Decides when the sender's microphone is open, muted and echo-cancelled. */
 export function createMicrophone({services, sender, store, runStore, mediaAccess, isDuplex}) {

@@ -1,3 +1,5 @@
+import {ignoreFailure} from '../utils/ignoreFailure';
+
 const HEARTBEAT_INTERVAL_MS = 5000;
 
 const END_REASONS_BY_ERROR_CODE = {
@@ -66,7 +68,7 @@ export function createPresence(socket) {
     socket.open();
     subscriptions.forEach(sendHello);
     // The socket replaces a connection that does not acknowledge.
-    sendTimedRequest('heartbeat').catch(() => {});
+    sendTimedRequest('heartbeat').catch(ignoreFailure);
   }
 
   /** `onEnter(participant)` follows each accepted `hello`. `onEnd(reason)` is the last call. */
@@ -79,6 +81,14 @@ export function createPresence(socket) {
     heartbeatTimer ??= setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     socket.open();
     sendHello(subscription, sessionId);
+  }
+
+  /** Repeats `hello` with the next heartbeat, so that `onEnter` can correct the server's row. */
+  function scheduleHello(sessionId) {
+    const subscription = subscriptions.get(sessionId);
+    if (subscription) {
+      subscription.isHelloSent = false;
+    }
   }
 
   function release() {
@@ -97,6 +107,7 @@ export function createPresence(socket) {
   return {
     addSession,
     removeSession,
+    scheduleHello,
     release,
     hasSession: sessionId => subscriptions.has(sessionId),
     getServerTimeMs: () => Date.now() + clockOffsetMs,

@@ -1,6 +1,6 @@
-import {combineCleanups} from '../live/storeBindings';
 import {CodedError} from '../utils/CodedError';
 import {createStore} from '../utils/createStore';
+import {combineCleanups} from '../utils/storeBindings';
 
 const ACK_TIMEOUT_MS = 10000;
 const SERVER_URL_PATTERN = /^(https?:\/\/[^/]+)(.*)$/;

@@ -18,6 +18,7 @@ export function createSessionClient({services, user, token, serverUrl, api, onUn
 
   function release() {
     host.release();
+    guest.release();
     presence.release();
   }
 

@@ -1,5 +1,5 @@
-import {bindValue} from '../live/storeBindings';
 import {createStore} from '../utils/createStore';
+import {bindValue} from '../utils/storeBindings';
 import {createSessionClient} from './createSessionClient';
 
 /** Holds the session client of the account's current user in `store.client`, null when signed out. */

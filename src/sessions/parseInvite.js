@@ -5,7 +5,7 @@ export const SESSION_CODE_LENGTH = 6;
 
 /** Codes omit O, 0, I and 1, which people confuse. */
 const CODE_PATTERN = /^[A-HJ-NP-Z2-9]{6}$/;
-const EMBEDDED_CODE_PATTERN = /\b[A-HJ-NP-Z2-9]{3}[ -]?[A-HJ-NP-Z2-9]{3}\b/;
+const EMBEDDED_CODE_PATTERN = /\b[A-HJ-NP-Z2-9]{3}[ -]?[A-HJ-NP-Z2-9]{3}\b/g;
 const APP_LINK_PATTERN = /cueline:\/\/join\/([\w-]*)\/?(\?[^\s"'”’<>]*[\w/])?/i;
 const WEB_LINK_PATTERN = /((?:https?:\/\/|\b[\w-]+\.)[\w.:/~[\]-]+)\/join\/([\w-]*)/i;
 
@@ -15,6 +15,12 @@ export function isSessionCode(code) {
 
 function normalizeCode(text) {
   return text.toUpperCase().replace(/[^A-Z0-9]/g, '');
+}
+
+/** An upper-case word such as STREAM is a valid code too, so a candidate with a digit comes first. */
+function findEmbeddedCode(text) {
+  const candidates = text.match(EMBEDDED_CODE_PATTERN) ?? [];
+  return candidates.find(candidate => /\d/.test(candidate)) ?? candidates.at(-1) ?? '';
 }
 
 function findLinkParts(text) {
@@ -52,7 +58,7 @@ export function parseInvite(text, config) {
   if (linkInvite) {
     return linkInvite;
   }
-  const [embeddedCode = ''] = (!text.includes('://') && EMBEDDED_CODE_PATTERN.exec(text)) || [];
+  const embeddedCode = text.includes('://') ? '' : findEmbeddedCode(text);
   const code = [text, embeddedCode]
     .map(normalizeCode)
     .find(({length}) => length === SESSION_CODE_LENGTH);

@@ -2,7 +2,7 @@ import {normalizeDisplayName} from '../account/displayName';
 import {CodedError} from '../utils/CodedError';
 import {isSessionCode, SESSION_CODE_LENGTH} from './parseInvite';
 
-/** Returns `{code, displayName, serverUrl}` with a tidied name, or throws a CodedError. */
+/** Returns `{code, displayName, serverUrl}` with a normalized name, or throws a CodedError. */
 export function validateJoinRequest({code, name, serverUrl}) {
   if (code.length < SESSION_CODE_LENGTH) {
     const message = `code must have ${SESSION_CODE_LENGTH} characters, received ${code.length}`;

@@ -7,7 +7,8 @@ import {createSessionRoutes} from './sessions/createSessionRoutes';
 /** An in-memory version of the server's session routes and realtime events. */
 export function createFakeSessionServer() {
   const state = createServerState();
-  const handleEvent = createEventHandler(state);
+  const nextErrorCodesByEvent = new Map();
+  const handleEvent = createEventHandler(state, nextErrorCodesByEvent);
   const interceptorsByMethod = new Map();
   let latestApiUser = null;
 
@@ -62,6 +63,8 @@ export function createFakeSessionServer() {
         throw new ApiError({code});
       });
     },
+
+    failNextEvent: (eventName, code) => nextErrorCodesByEvent.set(eventName, code),
 
     /** Returns the function that lets the requests continue. */
     blockRequests(methodName) {

@@ -172,6 +172,16 @@ describe('stream settings', () => {
     });
   });
 
+  test('the bitrate changes on a camera that lists no format at or below the profile', async () => {
+    const frameRatesByResolution = {'480p': [], '720p': [], '1080p': [30]};
+    const camera = createFakeCamera({back: {...BASIC_CAMERA, frameRatesByResolution}});
+    const {broadcast, sender} = await openLiveBroadcast({camera});
+
+    await broadcast.applySetting('bitrateKbps', 1000);
+
+    expect(sender.videoBitrateKbps).toBe(1000);
+  });
+
   test('a latency set in Idle applies to the next run', async () => {
     const {broadcast, engine} = await openBroadcast();
     await broadcast.applySetting('latencyMs', 800);

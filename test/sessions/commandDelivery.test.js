@@ -98,6 +98,40 @@ describe('take-back', () => {
     expect(operator.getCommand('micMuted').reason).toBe('CONTROL_TAKEN_BACK');
   });
 
+  test('rejects a camera switch that waits behind a local change', async () => {
+    const {operator, phone, runAction} = await openSession();
+    const unblockCamera = phone.services.camera.blockNextCall('setZoomFactor');
+    phone.broadcast.applySetting('zoomFactor', 2);
+    await operator.sendCommand('position', 'front');
+    phone.guest.takeBackControl();
+
+    await runAction(unblockCamera);
+
+    expect(operator.getCommand('position').reason).toBe('CONTROL_TAKEN_BACK');
+    expect(getCamera(phone).position).toBe('back');
+  });
+
+  test('is undone also when the server fails to store the first grant', async () => {
+    const {operator, phone, server, runAction} = await openSession();
+    await runAction(phone.guest.takeBackControl);
+    server.failNextEvent('control:grant', 'SERVICE_UNAVAILABLE');
+
+    phone.guest.grantControl();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(operator.getGuests()[0].isControlTakenBack).toBe(false);
+  });
+
+  test('that the server fails to store is sent again', async () => {
+    const {operator, phone, server} = await openSession();
+    server.failNextEvent('takeback', 'SERVICE_UNAVAILABLE');
+
+    phone.guest.takeBackControl();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(operator.getGuests()[0].isControlTakenBack).toBe(true);
+  });
+
   test('made while disconnected reaches the server on reconnect', async () => {
     const {operator, phone, server, runAction} = await openSession();
     server.setReachable(false);

@@ -1,6 +1,6 @@
 import {addHours} from 'date-fns/addHours';
 
-import {ENCRYPTED_PROFILE, openSession, PASSPHRASES} from './headlessPhones';
+import {createHeadlessPhones, ENCRYPTED_PROFILE, openSession, PASSPHRASES} from './headlessPhones';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -45,6 +45,20 @@ test('a failed join keeps the current session', async () => {
   await expect(phone.guest.join({code: 'ZZZZZZ', displayName: 'Mara'})).rejects.toThrow();
 
   expect(phone.guest.store.getSnapshot().isPresent).toBe(true);
+});
+
+test('a join that is answered after sign-out stores nothing', async () => {
+  const {server, openOperator, openPhone} = createHeadlessPhones();
+  const {session} = await openOperator();
+  const {guest, services, release} = await openPhone();
+  const unblockRequests = server.blockRequests('joinSession');
+  const pendingJoin = guest.join({code: session.code, displayName: 'Mara'});
+
+  release();
+  unblockRequests();
+
+  await expect(pendingJoin).rejects.toMatchObject({code: 'ACCOUNT_CHANGED'});
+  expect([...services.storage.items, ...services.secretStore.items]).toEqual([]);
 });
 
 test('leaving works without a server', async () => {
@@ -101,4 +115,15 @@ test('a revoked token is reported, and the socket stays closed', async () => {
 
   expect(phone.onUnauthorized).toHaveBeenCalledTimes(1);
   expect(phone.connectionStore.getSnapshot().status).toBe('disconnected');
+});
+
+test('a phone in a session sends a heartbeat every 5 s', async () => {
+  const {server, openOperator} = createHeadlessPhones();
+  const createSocket = jest.spyOn(server, 'createSocketForUser');
+  await openOperator();
+  const emit = jest.spyOn(createSocket.mock.results[0].value, 'emit');
+
+  await jest.advanceTimersByTimeAsync(15000);
+
+  expect(emit.mock.calls.map(([eventName]) => eventName)).toEqual(Array(3).fill('heartbeat'));
 });

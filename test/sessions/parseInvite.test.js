@@ -42,12 +42,15 @@ describe('parseInviteLink', () => {
 });
 
 describe('parseInvite', () => {
-  test.each(['K7M4QX', 'k7m 4qx', '“K7M–4QX”', 'Your code is K7M4QX, thanks'])(
-    'reads the code in %j',
-    text => {
-      expect(parseInvite(text, CONFIG)).toEqual({code: 'K7M4QX', serverUrl: null});
-    },
-  );
+  test.each([
+    'K7M4QX',
+    'k7m 4qx',
+    '“K7M–4QX”',
+    'Your code is K7M4QX, thanks',
+    'STREAM CODE: K7M4QX',
+  ])('reads the code in %j', text => {
+    expect(parseInvite(text, CONFIG)).toEqual({code: 'K7M4QX', serverUrl: null});
+  });
 
   test.each(['', 'https://example.com/menu/ABCDEF', 'see you at noon'])('refuses %j', text => {
     expect(parseInvite(text, CONFIG)).toEqual({errorCode: 'NOT_AN_INVITE'});

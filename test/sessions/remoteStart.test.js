@@ -60,6 +60,25 @@ test.each([
   expect(context.phone.getRunState()).toBe('idle');
 });
 
+test.each([
+  ['the guest takes back control', ({phone}) => phone.guest.takeBackControl()],
+  ['the guest leaves the screen', ({phone}) => phone.guest.setLiveScreenActive(false)],
+  ['the server is lost', ({server}) => server.setReachable(false)],
+  ['the command expires', () => jest.advanceTimersByTimeAsync(7000)],
+])('a start that waits for a busy camera is dropped when %s', async (_title, interrupt) => {
+  const context = await openSession();
+  const {operator, phone, runAction} = context;
+  const unblockCamera = phone.services.camera.blockNextCall('configure');
+  phone.broadcast.applySetting('position', 'front');
+  await operator.sendCommand('isStreaming', true);
+  await jest.advanceTimersByTimeAsync(3000);
+
+  await interrupt(context);
+  await runAction(unblockCamera);
+
+  expect(phone.getRunState()).toBe('idle');
+});
+
 test('a start without camera access is rejected with no countdown', async () => {
   const services = createFakeServices({permissions: createFakePermissions({camera: 'denied'})});
   const {operator} = await openSession({services});

@@ -1,6 +1,5 @@
 import {isRunActive} from '../../live/runState';
 import {CodedError} from '../../utils/CodedError';
-import {createTaskQueue} from '../../utils/createTaskQueue';
 
 function isCaptureRequest({field, value}) {
   return (field === 'isStreaming' && value) || (field === 'micMuted' && !value);
@@ -11,8 +10,7 @@ function isCaptureRequest({field, value}) {
  * rejects with an error whose `code` is the reason. `broadcast` is undefined while Live is closed.
  */
 export function createCommandExecutor({store, screenStore, countdown, presence}) {
-  const enqueue = createTaskQueue();
-
+  /** Runs on arrival and after each wait, during which a command can expire or lose its permission. */
   function assertAllowed(command, broadcast) {
     const {id, sessionId, field, expiresAt} = command;
     const {membership, isPresent} = store.getSnapshot();
@@ -20,7 +18,7 @@ export function createCommandExecutor({store, screenStore, countdown, presence})
       throw new CodedError('NOT_IN_SESSION', `This phone is not present in session ${sessionId}`);
     }
     if (membership.isControlTakenBack) {
-      throw new CodedError('CONTROL_TAKEN_BACK', `Command ${id} arrived after take-back`);
+      throw new CodedError('CONTROL_TAKEN_BACK', `Command ${id} cannot run after take-back`);
     }
     if (presence.getServerTimeMs() >= Date.parse(expiresAt)) {
       throw new CodedError('COMMAND_EXPIRED', `Command ${id} expired at ${expiresAt}`);
@@ -52,7 +50,7 @@ export function createCommandExecutor({store, screenStore, countdown, presence})
     if (!isCompleted) {
       throw new CodedError('COUNTDOWN_CANCELLED', `The countdown of ${command.id} was cancelled`);
     }
-    await broadcast.start();
+    await broadcast.start({assertAllowed: () => assertAllowed(command, broadcast)});
   }
 
   function stopStream(broadcast) {
@@ -69,13 +67,9 @@ export function createCommandExecutor({store, screenStore, countdown, presence})
       case 'isTallyEnabled':
       case 'cueText':
         return screenStore.update({[field]: value});
-      case 'micMuted':
-        return broadcast.applySetting(field, value);
       default:
-        return enqueue(() => {
-          // The command may have expired, or lost its permission, behind a slow camera.
-          assertAllowed(command, broadcast);
-          return broadcast.applySetting(field, value);
+        return broadcast.applySetting(field, value, {
+          assertAllowed: () => assertAllowed(command, broadcast),
         });
     }
   };

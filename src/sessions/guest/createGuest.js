@@ -1,7 +1,7 @@
 import {isRunActive} from '../../live/runState';
-import {bindValue, combineCleanups} from '../../live/storeBindings';
 import {addPassphrases} from '../../profiles/profilePassphrases';
 import {createStore} from '../../utils/createStore';
+import {bindValue, combineCleanups} from '../../utils/storeBindings';
 import {createCommandExecutor} from './createCommandExecutor';
 import {createCountdown} from './createCountdown';
 import {createMembership} from './createMembership';

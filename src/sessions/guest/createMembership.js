@@ -1,21 +1,22 @@
 import {isFuture} from 'date-fns/isFuture';
 
+import {CodedError} from '../../utils/CodedError';
 import {createStore} from '../../utils/createStore';
+import {ignoreFailure} from '../../utils/ignoreFailure';
 import {createKeyPair, decryptPassphrases} from '../passphraseBox';
 import {createMembershipStorage} from './createMembershipStorage';
 
-/** For work that the next `hello` makes up for: it repeats the ciphertext, take-back and end. */
-const ignoreFailure = () => {};
-
 /**
  * The one session that this user has joined as a guest. After its end, `store.membership` stays in
- * memory until `leave`, so that a running stream can continue.
+ * memory until `leave`, so that a running stream can continue. Background writes may fail, because
+ * each `hello` repeats the ciphertext, the take-back and the end.
  */
 export function createMembership({services, userId, api, socket, presence}) {
   const store = createStore({isLoaded: false, membership: null, isPresent: false, endReason: null});
   const storage = createMembershipStorage(services, userId);
   let isGrantUnconfirmed = false;
   let isLeaving = false;
+  let isReleased = false;
   let leaveRequest = null;
 
   function getOpenMembership() {
@@ -32,15 +33,17 @@ export function createMembership({services, userId, api, socket, presence}) {
   }
 
   function setControlTakenBack(isControlTakenBack) {
-    if (!getOpenMembership()) {
+    const membership = getOpenMembership();
+    if (!membership) {
       return;
     }
+    const scheduleHello = () => presence.scheduleHello(membership.session.id);
     isGrantUnconfirmed = !isControlTakenBack;
     updateMembership({isControlTakenBack});
     if (isControlTakenBack) {
-      socket.sendEvent('takeback');
+      socket.sendRequest('takeback').catch(scheduleHello);
     } else {
-      socket.sendRequest('control:grant').then(() => (isGrantUnconfirmed = false), ignoreFailure);
+      socket.sendRequest('control:grant').then(() => (isGrantUnconfirmed = false), scheduleHello);
     }
   }
 
@@ -89,6 +92,9 @@ export function createMembership({services, userId, api, socket, presence}) {
     const keyPair = isRejoin ? previous.keyPair : createKeyPair(services.getRandomBytes);
     const {publicKey} = keyPair;
     const {session, participant, profile} = await api.joinSession({code, displayName, publicKey});
+    if (isReleased) {
+      throw new CodedError('ACCOUNT_CHANGED', `User ${userId} signed out during the join`);
+    }
     const membership = {
       session,
       profile,
@@ -114,6 +120,10 @@ export function createMembership({services, userId, api, socket, presence}) {
     store.update({membership: null, isPresent: false, endReason: null});
   }
 
+  function release() {
+    isReleased = true;
+  }
+
   socket.addListener('disconnect', () => store.update({isPresent: false}));
   socket.addListener('passphrases:update', box => {
     const membership = getOpenMembership();
@@ -127,6 +137,7 @@ export function createMembership({services, userId, api, socket, presence}) {
     load,
     join,
     leave,
+    release,
     getOpenMembership,
     takeBackControl: () => setControlTakenBack(true),
     grantControl: () => setControlTakenBack(false),

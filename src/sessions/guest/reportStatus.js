@@ -1,4 +1,4 @@
-import {combineCleanups} from '../../live/storeBindings';
+import {combineCleanups} from '../../utils/storeBindings';
 
 const TELEMETRY_INTERVAL_MS = 1000;
 

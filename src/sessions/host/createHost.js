@@ -1,13 +1,11 @@
 import {removePassphrases} from '../../profiles/profilePassphrases';
+import {compareNewestFirst} from '../../utils/compareNewestFirst';
 import {createStore} from '../../utils/createStore';
 import {createUuid} from '../../utils/createUuid';
 import {createPassphraseSender} from './createPassphraseSender';
 import {createRemoteGuests} from './createRemoteGuests';
 
 const LOAD_RETRY_DELAY_MS = 10000;
-
-const compareNewestFirst = (first, second) =>
-  Date.parse(second.createdAt) - Date.parse(first.createdAt);
 
 /**
  * The operator's side: the user's sessions, and the guests of each open one that they host.

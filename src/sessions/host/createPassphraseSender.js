@@ -1,15 +1,13 @@
 import {getPassphrases} from '../../profiles/profilePassphrases';
 import {CodedError} from '../../utils/CodedError';
 import {createStore} from '../../utils/createStore';
+import {ignoreFailure} from '../../utils/ignoreFailure';
 import {getOwnerKey} from '../../utils/ownerKeys';
 import {parseVersionedJson, stringifyVersionedJson} from '../../utils/versionedJson';
 import {encryptPassphrases} from '../passphraseBox';
 import {hasMissingPassphrase, isAwaitingPassphrases} from '../sessionPassphrases';
 
 const RETRY_DELAY_MS = 5000;
-
-/** A failed deletion is repeated by the next `deleteUnusedPassphrases`. */
-const ignoreDeletionFailure = () => {};
 
 /**
  * Keeps a copy of each hosted session's passphrases, and encrypts it for guests who await it.
@@ -38,7 +36,8 @@ export function createPassphraseSender({services, userId, api}) {
   function deletePassphrases(sessionId) {
     savedSessionIds.delete(sessionId);
     waitingGuestsBySessionId.delete(sessionId);
-    secretStore.deleteSecret(keyPrefix + sessionId).catch(ignoreDeletionFailure);
+    // The next `deleteUnusedPassphrases` repeats a failed deletion.
+    secretStore.deleteSecret(keyPrefix + sessionId).catch(ignoreFailure);
   }
 
   /** Keeps what was saved since launch, because the server may not list those sessions yet. */

@@ -10,7 +10,7 @@ const HELLO_ERROR_CODES = {
 const getTimestamp = (offsetMs = 0) => new Date(Date.now() + offsetMs).toISOString();
 
 /** Returns `handleEvent(connection, eventName, payload)`, which returns the acknowledgement. */
-export function createEventHandler(state) {
+export function createEventHandler(state, nextErrorCodesByEvent) {
   const pendingCommands = new Map();
 
   function finishCommand(record, {id, status, reason = null}) {
@@ -96,6 +96,11 @@ export function createEventHandler(state) {
   };
 
   return function handleEvent(connection, eventName, payload) {
+    const errorCode = nextErrorCodesByEvent.get(eventName);
+    if (errorCode) {
+      nextErrorCodesByEvent.delete(eventName);
+      return {ok: false, error: {code: errorCode, message: errorCode}};
+    }
     try {
       return {ok: true, ...handlers[eventName](connection, payload)};
     } catch (error) {
