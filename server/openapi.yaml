@@ -58,6 +58,7 @@ paths:
     post:
       operationId: logOut
       summary: Revoke this token and disconnect its sockets
+      description: An anonymous user is also deleted, which frees their slot.
       responses:
         '204': {description: The token is revoked.}
         default: {$ref: '#/components/responses/Error'}

@@ -67,6 +67,15 @@ describe.each(['POST /auth/logout', 'DELETE /me'])('%s', route => {
   });
 });
 
+test('an anonymous guest who logs out, and so cannot return, frees their slot', async () => {
+  const {host, guest} = await connectHostAndGuest();
+
+  await callApi(guest, 'POST /auth/logout');
+
+  await host.socket.flushEvents();
+  expect(host.socket.listEvents('participants').at(-1).session.guestCount).toBe(0);
+});
+
 describe('with two devices', () => {
   let firstDevice;
   let secondSocket;

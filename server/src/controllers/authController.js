@@ -3,6 +3,7 @@ const {consumeCode, sendCode} = require('../services/signInCodeService');
 const {createToken, revokeToken} = require('../services/tokenService');
 const {createAnonymousUser, findOrCreateUser} = require('../services/userService');
 const {ApiError} = require('../utils/ApiError');
+const {deleteMe} = require('./userController');
 
 function normalizeEmail(email) {
   return email.trim().toLowerCase();
@@ -31,6 +32,11 @@ async function createGuest(request, response) {
 }
 
 async function logOut(request, response) {
+  // An anonymous user cannot sign in again, and would occupy their slot until the session ends.
+  if (request.user.isAnonymous) {
+    await deleteMe(request, response);
+    return;
+  }
   await revokeToken(request.tokenHash);
   request.app.locals.notifier.disconnectToken(request.tokenHash);
   response.status(204).end();

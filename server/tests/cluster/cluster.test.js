@@ -94,9 +94,9 @@ test('a removal crosses processes', async () => {
 });
 
 test('a logout on one process disconnects a socket on another', async () => {
-  await callApi({...guest, serverUrl: host.serverUrl}, 'POST /auth/logout');
+  await callApi({...host, serverUrl: guest.serverUrl}, 'POST /auth/logout');
 
-  expect(await guest.socket.waitForEvent('disconnect')).toBe('io server disconnect');
+  expect(await host.socket.waitForEvent('disconnect')).toBe('io server disconnect');
 });
 
 test('each command expires once', async () => {
