@@ -1,6 +1,7 @@
 import {readAccount} from '../src/account/accountStorage';
 import {createProfileRepository} from '../src/profiles/createProfileRepository';
 import {createMembershipStorage} from '../src/sessions/guest/createMembershipStorage';
+import {createSlotRequests} from '../src/sessions/guest/createSlotRequests';
 import {createPassphraseSender} from '../src/sessions/host/createPassphraseSender';
 import {createKeyPair, decryptPassphrases} from '../src/sessions/passphraseBox';
 import {createDeviceSettings, createUserSettings} from '../src/settings/settingsRecords';
@@ -10,7 +11,7 @@ import storedData from './fixtures/storage-format-1.json';
 
 const HOSTED_SESSION_ID = '77777777-7777-4777-8777-777777777777';
 
-const [account, deviceSettings, userSettings, profile, membership] = Object.values(
+const [account, deviceSettings, userSettings, profile, membership, leftSessionIds] = Object.values(
   storedData.storage,
 ).map(({data}) => data);
 
@@ -67,4 +68,12 @@ test('sends the format 1 passphrases of a hosted session to a guest', async () =
   });
 
   expect(decryptPassphrases(box, secretKey)).toEqual({outbound: 'example-pass-01', inbound: null});
+});
+
+test('sends a format 1 pending leave', async () => {
+  const api = {removeParticipant: jest.fn(async () => {})};
+
+  await createSlotRequests({services, userId: account.user.id, api}).resumeLeaves();
+
+  expect(api.removeParticipant).toHaveBeenCalledWith(leftSessionIds[0], account.user.id);
 });

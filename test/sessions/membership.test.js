@@ -18,7 +18,7 @@ test('reopening the app without a server restores the session and its passphrase
   });
 });
 
-test('reopening the app after the expiry forgets the session', async () => {
+test('reopening the app after the expiry deletes the session', async () => {
   const {phone, openPhone} = await openSession();
   phone.release();
   jest.setSystemTime(addHours(Date.now(), 25));
@@ -61,13 +61,48 @@ test('a join that is answered after sign-out stores nothing', async () => {
   expect([...services.storage.items, ...services.secretStore.items]).toEqual([]);
 });
 
-test('leaving works without a server', async () => {
-  const {phone, server} = await openSession();
-  server.setReachable(false);
+describe('leaving without a server', () => {
+  async function leaveOffline() {
+    const context = await openSession();
+    context.server.setReachable(false);
+    await context.runAction(context.phone.guest.leave);
+    return context;
+  }
 
-  await phone.guest.leave();
+  test('removes the session from the phone', async () => {
+    const {phone} = await leaveOffline();
 
-  expect(phone.guest.store.getSnapshot().membership).toBeNull();
+    expect(phone.guest.store.getSnapshot().membership).toBeNull();
+  });
+
+  test('frees the slot when the server returns', async () => {
+    const {operator, server} = await leaveOffline();
+
+    server.setReachable(true);
+    await jest.advanceTimersByTimeAsync(10000);
+
+    expect(operator.getGuests()).toEqual([]);
+  });
+
+  test('frees the slot when the app is reopened', async () => {
+    const {operator, phone, server, openPhone} = await leaveOffline();
+    phone.release();
+    server.setReachable(true);
+
+    await openPhone(phone);
+
+    expect(operator.getGuests()).toEqual([]);
+  });
+
+  test('does not end a later rejoin', async () => {
+    const {operator, phone, server} = await leaveOffline();
+    server.setReachable(true);
+
+    await phone.guest.join({code: operator.session.code, displayName: 'Mara'});
+    await jest.advanceTimersByTimeAsync(10000);
+
+    expect(phone.guest.store.getSnapshot().isPresent).toBe(true);
+  });
 });
 
 test.each([

@@ -7,7 +7,7 @@ export function createCountdown(onChange) {
   let result = null;
   let resolveResult = null;
 
-  function settle(isCompleted) {
+  function endCountdown(isCompleted) {
     if (result) {
       clearInterval(timer);
       result = null;
@@ -26,7 +26,7 @@ export function createCountdown(onChange) {
         if (remainingSec > 0) {
           onChange(remainingSec);
         } else {
-          settle(true);
+          endCountdown(true);
         }
       }, TICK_INTERVAL_MS);
       onChange(remainingSec);
@@ -34,5 +34,5 @@ export function createCountdown(onChange) {
     return result;
   }
 
-  return {start, finish: () => settle(true), cancel: () => settle(false)};
+  return {start, finish: () => endCountdown(true), cancel: () => endCountdown(false)};
 }

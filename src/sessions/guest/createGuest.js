@@ -38,7 +38,7 @@ export function createGuest(dependencies) {
       socket.sendEvent('command:result', {id: command.id, status: 'rejected', reason});
       return;
     }
-    attachment?.stateReporter.flush();
+    attachment?.stateReporter.flushState();
     socket.sendEvent('command:result', {id: command.id, status: 'applied', reason: null});
     attachment?.onCommandApplied(command);
   }

@@ -1,10 +1,10 @@
 import {isFuture} from 'date-fns/isFuture';
 
-import {CodedError} from '../../utils/CodedError';
 import {createStore} from '../../utils/createStore';
 import {ignoreFailure} from '../../utils/ignoreFailure';
 import {createKeyPair, decryptPassphrases} from '../passphraseBox';
 import {createMembershipStorage} from './createMembershipStorage';
+import {createSlotRequests} from './createSlotRequests';
 
 /**
  * The one session that this user has joined as a guest. After its end, `store.membership` stays in
@@ -14,10 +14,9 @@ import {createMembershipStorage} from './createMembershipStorage';
 export function createMembership({services, userId, api, socket, presence}) {
   const store = createStore({isLoaded: false, membership: null, isPresent: false, endReason: null});
   const storage = createMembershipStorage(services, userId);
+  const slotRequests = createSlotRequests({services, userId, api});
   let isGrantUnconfirmed = false;
   let isLeaving = false;
-  let isReleased = false;
-  let leaveRequest = null;
 
   function getOpenMembership() {
     const {membership, endReason} = store.getSnapshot();
@@ -70,6 +69,7 @@ export function createMembership({services, userId, api, socket, presence}) {
 
   /** An unreadable record counts as none: entering the code again restores the guest's slot. */
   async function load() {
+    slotRequests.resumeLeaves();
     const membership = await storage.readMembership().catch(() => null);
     if (membership && isFuture(membership.session.expiresAt)) {
       activateMembership(membership);
@@ -79,22 +79,21 @@ export function createMembership({services, userId, api, socket, presence}) {
     store.update({isLoaded: true});
   }
 
-  /** Leaving works offline. The operator then sees the guest as offline. */
   function releaseSlot({session}) {
     presence.removeSession(session.id);
-    leaveRequest = api.removeParticipant(session.id, userId).catch(ignoreFailure);
+    slotRequests.leaveSession(session.id);
   }
 
   async function join({code, displayName}) {
-    await leaveRequest;
     const previous = getOpenMembership();
     const isRejoin = previous?.session.code === code;
     const keyPair = isRejoin ? previous.keyPair : createKeyPair(services.getRandomBytes);
     const {publicKey} = keyPair;
-    const {session, participant, profile} = await api.joinSession({code, displayName, publicKey});
-    if (isReleased) {
-      throw new CodedError('ACCOUNT_CHANGED', `User ${userId} signed out during the join`);
-    }
+    const {session, participant, profile} = await slotRequests.joinSession({
+      code,
+      displayName,
+      publicKey,
+    });
     const membership = {
       session,
       profile,
@@ -120,10 +119,6 @@ export function createMembership({services, userId, api, socket, presence}) {
     store.update({membership: null, isPresent: false, endReason: null});
   }
 
-  function release() {
-    isReleased = true;
-  }
-
   socket.addListener('disconnect', () => store.update({isPresent: false}));
   socket.addListener('passphrases:update', box => {
     const membership = getOpenMembership();
@@ -137,7 +132,7 @@ export function createMembership({services, userId, api, socket, presence}) {
     load,
     join,
     leave,
-    release,
+    release: slotRequests.release,
     getOpenMembership,
     takeBackControl: () => setControlTakenBack(true),
     grantControl: () => setControlTakenBack(false),

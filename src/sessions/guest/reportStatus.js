@@ -51,7 +51,7 @@ function buildTelemetry({store, outbound, inbound, getAudioLevels}) {
   };
 }
 
-/** Sends `participant:state` on each change and after each `hello`. `flush` skips the batch delay. */
+/** Sends `participant:state` on each change and after each `hello`. `flushState` skips the batch delay. */
 export function reportParticipantState(sources) {
   const {services, socket, store, screenStore, broadcast} = sources;
   let sentJson = null;
@@ -62,7 +62,7 @@ export function reportParticipantState(sources) {
     timer = null;
   }
 
-  function flush() {
+  function flushState() {
     clearTimer();
     const state = buildParticipantState(sources);
     const json = JSON.stringify(state);
@@ -74,7 +74,7 @@ export function reportParticipantState(sources) {
 
   function scheduleFlush() {
     if (store.getSnapshot().isPresent) {
-      timer ??= setTimeout(flush, STATE_BATCH_DELAY_MS);
+      timer ??= setTimeout(flushState, STATE_BATCH_DELAY_MS);
     } else {
       sentJson = null;
     }
@@ -84,7 +84,7 @@ export function reportParticipantState(sources) {
   const stores = [store, screenStore, broadcast.store, runStore, services.deviceStatus];
   const unsubscribes = stores.map(sourceStore => sourceStore.subscribe(scheduleFlush));
   scheduleFlush();
-  return {flush, stop: combineCleanups([...unsubscribes, clearTimer])};
+  return {flushState, stop: combineCleanups([...unsubscribes, clearTimer])};
 }
 
 /** Sends `telemetry` once a second until the returned function is called. */

@@ -10,7 +10,7 @@ export function createFakeSocket({user, isReachable, handleEvent}) {
   const emitter = new EventEmitter();
   let stalledDeliveries = null;
 
-  function deliver(callback) {
+  function deliverEvent(callback) {
     if (stalledDeliveries) {
       stalledDeliveries.push(callback);
     } else {
@@ -25,10 +25,10 @@ export function createFakeSocket({user, isReachable, handleEvent}) {
     on: (eventName, listener) => emitter.on(eventName, listener),
 
     emit(eventName, payload, onAck) {
-      deliver(() => {
+      deliverEvent(() => {
         const ack = handleEvent(connection, eventName, copyThroughJson(payload));
         const ackCopy = copyThroughJson(ack);
-        deliver(() => onAck?.(ackCopy));
+        deliverEvent(() => onAck?.(ackCopy));
       });
     },
 
@@ -64,7 +64,7 @@ export function createFakeSocket({user, isReachable, handleEvent}) {
 
     send(eventName, payload) {
       const payloadCopy = copyThroughJson(payload);
-      deliver(() => emitter.emit(eventName, payloadCopy));
+      deliverEvent(() => emitter.emit(eventName, payloadCopy));
     },
 
     open() {
@@ -91,7 +91,7 @@ export function createFakeSocket({user, isReachable, handleEvent}) {
       return () => {
         const deliveries = stalledDeliveries ?? [];
         stalledDeliveries = null;
-        deliveries.forEach(deliver);
+        deliveries.forEach(deliverEvent);
       };
     },
   };
