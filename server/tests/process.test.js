@@ -99,7 +99,7 @@ describe('start', () => {
 });
 
 describe('SIGTERM', () => {
-  test('lets a request finish, lets sockets reconnect, and exits with 0', async () => {
+  test('shuts down gracefully during a request', async () => {
     const server = await spawnServer();
     const socket = await connectSocket(await createGuest(server));
     let exitCode;

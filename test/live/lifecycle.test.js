@@ -5,8 +5,8 @@ import {advanceTime, enableFakeTimers, openBroadcast, openLiveBroadcast} from '.
 
 enableFakeTimers();
 
-test('runs the camera and the microphone in Idle without connecting', async () => {
-  const {cameraSession, sender, engine} = await openBroadcast();
+test('runs the camera and the microphone in Idle', async () => {
+  const {cameraSession, sender} = await openBroadcast();
 
   expect(cameraSession.state).toMatchObject({
     isActive: true,
@@ -15,6 +15,11 @@ test('runs the camera and the microphone in Idle without connecting', async () =
     fps: 30,
   });
   expect(sender.isMicrophoneEnabled).toBe(true);
+});
+
+test('makes no connection in Idle', async () => {
+  const {engine} = await openBroadcast();
+
   expect(engine.connections).toEqual([]);
 });
 
