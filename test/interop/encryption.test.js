@@ -3,6 +3,7 @@ import {KEY_LENGTHS} from '../../src/profiles/profileOptions';
 import {H264_480P15} from './support/clips';
 import {createEndpoints, PASSPHRASE} from './support/endpoints';
 import {ffmpeg} from './support/peers/ffmpeg';
+import {startMediaMtx} from './support/peers/mediamtx';
 import {startMonitor} from './support/peers/srtLiveTransmit';
 import {expectPeerToRecord} from './support/recordings';
 import {setUpApp} from './support/setUpApp';
@@ -47,6 +48,15 @@ describe.each(CORE_NAMES)('%s core', core => {
     const inbound = app.startReceiving(appEndpoint);
 
     await expectFailureWithoutRetry(inbound, 'PASSPHRASE_MISMATCH');
+  });
+
+  test('MediaMTX refuses the wrong passphrase without a reason, and is not retried', async () => {
+    const server = await startMediaMtx({passphrase: PASSPHRASE});
+    const endpoint = {...server.publishEndpoint, passphrase: WRONG_PASSPHRASE};
+
+    const outbound = await app.startSending(endpoint, H264_480P15);
+
+    await expectFailureWithoutRetry(outbound, 'SERVER_REFUSED');
   });
 
   test('field scenario: a caller with a passphrase sends nothing to a listener without one', async () => {

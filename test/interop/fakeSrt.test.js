@@ -6,6 +6,8 @@ import {ffmpeg} from './support/peers/ffmpeg';
 import {expectPeerToRecord} from './support/recordings';
 import {waitUntil} from './support/waitUntil';
 
+const READ_TIMEOUT_US = 3_000_000;
+
 let fakeSrt;
 
 beforeEach(async () => {
@@ -42,7 +44,7 @@ test('wrongPassphrase: ffmpeg reports an incorrect passphrase', async () => {
 test('silent: ffmpeg connects, and its read times out', async () => {
   fakeSrt.setMode('silent');
 
-  const {exitCode, stderr} = await recordStudioFeed({timeout: 3_500_000});
+  const {exitCode, stderr} = await recordStudioFeed({timeout: READ_TIMEOUT_US});
 
   expect(exitCode).not.toBe(0);
   expect(stderr).not.toMatch(/Connection to .* failed/);

@@ -1,7 +1,7 @@
 import {CORE_NAMES} from '../../dev/engine/startHost';
 import {H264_720P30, HEVC_480P15} from './support/clips';
 import {createEndpoints} from './support/endpoints';
-import {DIRECT_CASES, MEDIAMTX_CASES} from './support/mediaCases';
+import {DIRECT_CASES, MEDIAMTX_CASES, startListenerFirst} from './support/mediaCases';
 import {ffmpeg} from './support/peers/ffmpeg';
 import {startMediaMtx} from './support/peers/mediamtx';
 import {expectExcerptOfClip, expectPeerToRecord} from './support/recordings';
@@ -14,11 +14,13 @@ describe.each(CORE_NAMES)('%s core', core => {
     'receives $clip.name from $peer.name as $callMode, $cipher',
     async ({peer, clip, callMode, encryption}) => {
       const {appEndpoint, peerEndpoint} = await createEndpoints({callMode, ...encryption});
-      const inbound = app.startReceiving(appEndpoint);
 
-      await peer.startSender(peerEndpoint, {clip});
+      const {stream} = await startListenerFirst(callMode, {
+        startApp: () => app.startReceiving(appEndpoint),
+        startPeer: () => peer.startSender(peerEndpoint, {clip}),
+      });
 
-      await expectExcerptOfClip(await inbound.finishRecording(), clip);
+      await expectExcerptOfClip(await stream.finishRecording(), clip);
     },
   );
 

@@ -1,6 +1,6 @@
 import {CORE_NAMES} from '../../dev/engine/startHost';
 import {createEndpoints} from './support/endpoints';
-import {DIRECT_CASES, MEDIAMTX_CASES} from './support/mediaCases';
+import {DIRECT_CASES, MEDIAMTX_CASES, startListenerFirst} from './support/mediaCases';
 import {ffmpeg} from './support/peers/ffmpeg';
 import {startMediaMtx} from './support/peers/mediamtx';
 import {expectPeerToRecord} from './support/recordings';
@@ -14,9 +14,12 @@ describe.each(CORE_NAMES)('%s core', core => {
     async ({peer, clip, callMode, encryption}) => {
       const {appEndpoint, peerEndpoint} = await createEndpoints({callMode, ...encryption});
 
-      await app.startSending(appEndpoint, clip);
+      const {peerProcess} = await startListenerFirst(callMode, {
+        startApp: () => app.startSending(appEndpoint, clip),
+        startPeer: () => peer.startRecorder(peerEndpoint, {clip}),
+      });
 
-      await expectPeerToRecord(await peer.startRecorder(peerEndpoint, {clip}), clip);
+      await expectPeerToRecord(peerProcess, clip);
     },
   );
 

@@ -36,8 +36,13 @@ export const HEVC_720P30 = defineClip('hevc', '720p', 30, 44100);
 export const HEVC_1080P60 = defineClip('hevc', '1080p', 60, 48000);
 
 const CLIPS = [
-  ...[H264_480P15, H264_480P30, H264_720P30, H264_1080P60],
-  ...[HEVC_480P15, HEVC_720P30, HEVC_1080P60],
+  H264_480P15,
+  H264_480P30,
+  H264_720P30,
+  H264_1080P60,
+  HEVC_480P15,
+  HEVC_720P30,
+  HEVC_1080P60,
 ];
 
 const runFfmpeg = args => runTool('ffmpeg', ['-v', 'error', '-y', ...args]);

@@ -32,3 +32,10 @@ export const MEDIAMTX_CASES = [
   {clip: H264_720P30, ...encryptWith(32)},
   {clip: HEVC_720P30, ...PLAIN},
 ];
+
+/** A call that timed out while ffmpeg was starting could use up the only one that it accepts. */
+export async function startListenerFirst(appCallMode, {startApp, startPeer}) {
+  return appCallMode === 'listener'
+    ? {stream: await startApp(), peerProcess: await startPeer()}
+    : {peerProcess: await startPeer(), stream: await startApp()};
+}
