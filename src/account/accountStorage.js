@@ -1,13 +1,15 @@
 import {getOwnerKey} from '../utils/ownerKeys';
-import {parseVersionedJson, stringifyVersionedJson} from '../utils/versionedJson';
+import {readRecord} from '../utils/storedRecords';
+import {stringifyVersionedJson} from '../utils/versionedJson';
 
 const ACCOUNT_KEY = 'account';
 
 const getTokenKey = user => getOwnerKey(user.id, 'token');
+const getDeletionKey = user => getOwnerKey(user.id, 'pendingDeletion');
 
 /** Returns `{serverUrl, user, token}`, or null on a new installation. */
 export async function readAccount({storage, secretStore}) {
-  const account = parseVersionedJson(await storage.getItem(ACCOUNT_KEY));
+  const account = await readRecord(storage, ACCOUNT_KEY);
   if (!account) {
     return null;
   }
@@ -27,6 +29,19 @@ export async function writeAccount({storage, secretStore}, {serverUrl, user, tok
 
 export function deleteToken({secretStore}, user) {
   return secretStore.deleteSecret(getTokenKey(user));
+}
+
+/** A deletion is pending from its request until the phone learns the result. */
+export function markDeletionPending({storage}, user) {
+  return storage.setItem(getDeletionKey(user), stringifyVersionedJson(true));
+}
+
+export function clearPendingDeletion({storage}, user) {
+  return storage.removeItem(getDeletionKey(user));
+}
+
+export async function isDeletionPending({storage}, user) {
+  return (await storage.getItem(getDeletionKey(user))) !== null;
 }
 
 /** Removes the user's profiles, settings, session data and secrets from the phone. */

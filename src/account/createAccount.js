@@ -2,7 +2,15 @@ import {CodedError} from '../utils/CodedError';
 import {createStore} from '../utils/createStore';
 import {createTaskQueue} from '../utils/createTaskQueue';
 import {ignoreFailure} from '../utils/ignoreFailure';
-import {deleteToken, deleteUserData, readAccount, writeAccount} from './accountStorage';
+import {
+  clearPendingDeletion,
+  deleteToken,
+  deleteUserData,
+  isDeletionPending,
+  markDeletionPending,
+  readAccount,
+  writeAccount,
+} from './accountStorage';
 
 const SIGNED_OUT = {user: null, token: null};
 
@@ -48,6 +56,7 @@ export function createAccount(services) {
       if (isCurrentApi(api)) {
         store.update({user});
         await writeAccount(services, {serverUrl, user, token});
+        await clearPendingDeletion(services, user);
       }
     });
   }
@@ -80,8 +89,11 @@ export function createAccount(services) {
     if (!user) {
       return;
     }
-    // An anonymous user cannot sign in again, so nothing of theirs is kept.
-    await (user.isAnonymous ? deleteUserData(services, user) : deleteToken(services, user));
+    const isDeleted = isTokenRevoked && (await isDeletionPending(services, user));
+    // An anonymous or deleted user cannot sign in again, so nothing of theirs is kept.
+    await (user.isAnonymous || isDeleted
+      ? deleteUserData(services, user)
+      : deleteToken(services, user));
     await replaceAccount({serverUrl, ...SIGNED_OUT, isTokenRevoked});
     // Signing out works offline, because the only copy of the token is already deleted.
     api.logOut().catch(ignoreFailure);
@@ -103,6 +115,8 @@ export function createAccount(services) {
 
   async function deleteAccount() {
     const {api, user} = store.getSnapshot();
+    // The mark covers a lost response. A full disk must not prevent the deletion.
+    await markDeletionPending(services, user).catch(ignoreFailure);
     await api.deleteMe();
     await enqueue(() => removeDeletedUser(user));
   }

@@ -1,5 +1,6 @@
 import {createStore} from '../utils/createStore';
 import {createTaskQueue} from '../utils/createTaskQueue';
+import {backUpUnreadableRecord} from '../utils/storedRecords';
 import {parseVersionedJson, stringifyVersionedJson} from '../utils/versionedJson';
 
 /** Keeps one object of settings under the storage key `key`. */
@@ -20,14 +21,10 @@ export function createSettingsRecord({storage, key, defaults}) {
     }
   }
 
-  async function backUpUnreadableRecord() {
-    await storage.setItem(`${key}.unreadable`, (await storage.getItem(key)) ?? '');
-    store.update({isUnreadable: false});
-  }
-
   async function writeChanges(changes) {
     if (store.getSnapshot().isUnreadable) {
-      await backUpUnreadableRecord();
+      await backUpUnreadableRecord(storage, key);
+      store.update({isUnreadable: false});
     }
     const values = {...savedValues, ...changes};
     await storage.setItem(key, stringifyVersionedJson(values));

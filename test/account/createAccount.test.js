@@ -164,3 +164,42 @@ describe('a late response', () => {
     expect(account.store.getSnapshot().user).toBe(user);
   });
 });
+
+test('backs up an unreadable account record', async () => {
+  await services.storage.setItem('account', '{"format');
+  await openAccount();
+
+  await signIn();
+
+  expect(await services.storage.getItem('account.unreadable')).toBe('{"format');
+});
+
+describe('after a deletion request that got no response', () => {
+  let secretKey;
+
+  async function revokeToken() {
+    account.reportUnauthorized();
+    await account.signOut();
+  }
+
+  beforeEach(async () => {
+    secretKey = getOwnerKey((await signIn()).user.id, 'profiles/1');
+    await services.secretStore.setSecret(secretKey, 'example-pass-01');
+    services.backend.failNextRequest('deleteMe', {code: 'NETWORK_ERROR'});
+    await Promise.allSettled([account.deleteAccount()]);
+  });
+
+  test('a revoked token completes the deletion on the phone', async () => {
+    await revokeToken();
+
+    expect(await services.secretStore.listKeys()).toEqual([]);
+  });
+
+  test('the data is kept once the server has confirmed that the account exists', async () => {
+    await account.setDisplayName('Dana');
+
+    await revokeToken();
+
+    expect(await services.secretStore.listKeys()).toEqual([secretKey]);
+  });
+});

@@ -1,5 +1,6 @@
 import {createTaskQueue} from '../../utils/createTaskQueue';
 import {getOwnerKey} from '../../utils/ownerKeys';
+import {readRecord} from '../../utils/storedRecords';
 import {parseVersionedJson, stringifyVersionedJson} from '../../utils/versionedJson';
 
 /**
@@ -11,7 +12,7 @@ export function createMembershipStorage({storage, secretStore}, userId) {
   const enqueue = createTaskQueue();
 
   async function readMembership() {
-    const record = parseVersionedJson(await storage.getItem(key));
+    const record = await readRecord(storage, key);
     const secrets = record && parseVersionedJson(await secretStore.getSecret(key));
     return secrets && {...record, ...secrets};
   }

@@ -2,7 +2,8 @@ import {CodedError} from '../../utils/CodedError';
 import {createTaskQueue} from '../../utils/createTaskQueue';
 import {ignoreFailure} from '../../utils/ignoreFailure';
 import {getOwnerKey} from '../../utils/ownerKeys';
-import {parseVersionedJson, stringifyVersionedJson} from '../../utils/versionedJson';
+import {readRecord} from '../../utils/storedRecords';
+import {stringifyVersionedJson} from '../../utils/versionedJson';
 
 const RETRY_DELAY_MS = 10000;
 
@@ -50,7 +51,7 @@ export function createSlotRequests({services: {storage}, userId, api}) {
   }
 
   async function resumeLeaves() {
-    leftSessionIds = parseVersionedJson(await storage.getItem(key)) ?? [];
+    leftSessionIds = (await readRecord(storage, key)) ?? [];
     await sendPendingLeaves();
   }
 
