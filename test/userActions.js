@@ -1,4 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import Slider from '@react-native-community/slider';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {advanceTime} from './renderApp';
 
 const SHEET_ANIMATION_MS = 300;
@@ -12,7 +14,16 @@ export const pressButton = name => pressElement('button', name);
 export const chooseSegment = name => pressElement('radio', name);
 export const toggleSwitch = name => pressElement('switch', name);
 
-export const finishSheetAnimation = () => advanceTime(SHEET_ANIMATION_MS);
+const queryModals = isVisible =>
+  screen.UNSAFE_queryAllByType(Modal).filter(({props}) => props.visible === isVisible);
+
+/** Also reports each closed modal's native dismissal, as iOS does and Jest's Modal does not. */
+export async function finishSheetAnimation() {
+  const presentedModals = queryModals(true);
+  await advanceTime(SHEET_ANIMATION_MS);
+  const dismissedModals = queryModals(false).filter(modal => presentedModals.includes(modal));
+  await act(async () => dismissedModals.forEach(({props}) => props.onDismiss?.()));
+}
 
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -26,8 +37,10 @@ export async function scanQrCode(text) {
   await finishSheetAnimation();
 }
 
+export const getSlider = label => within(screen.getByLabelText(label)).UNSAFE_getByType(Slider);
+
 export async function releaseSlider(label, value) {
-  fireEvent(await screen.findByLabelText(label), 'slidingComplete', value);
+  fireEvent(getSlider(label), 'slidingComplete', value);
   await advanceTime(0);
 }
 

@@ -10,6 +10,9 @@ export const textVariants = {
   label: {fontFamily: fonts.regular, fontSize: 14, lineHeight: 20},
   captionBold: {fontFamily: fonts.bold, fontSize: 12, lineHeight: 16},
   caption: {fontFamily: fonts.regular, fontSize: 12, lineHeight: 16},
+  // These have no lineHeight, which adjustsFontSizeToFit cannot shrink.
+  statValue: {fontFamily: fonts.black, fontSize: 20, paddingVertical: 1},
+  statUnit: {fontFamily: fonts.regular, fontSize: 12},
   overline: {
     fontFamily: fonts.bold,
     fontSize: 12,

@@ -1,7 +1,8 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {spacing} from '../../assets/styles/layout';
+import {usePolling} from '../hooks/usePolling';
 import {useTheme} from '../hooks/useTheme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -77,14 +78,11 @@ export const AudioMeters = ({source, style}) => {
   const [leftCount, setLeftCount] = useState(0);
   const [rightCount, setRightCount] = useState(0);
 
-  useEffect(() => {
-    const timer = setInterval(() => {
-      const {leftDb, rightDb} = source.getAudioLevels();
-      setLeftCount(countSegments(leftDb));
-      setRightCount(countSegments(rightDb));
-    }, POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [source]);
+  usePolling(() => {
+    const {leftDb, rightDb} = source.getAudioLevels();
+    setLeftCount(countSegments(leftDb));
+    setRightCount(countSegments(rightDb));
+  }, POLL_INTERVAL_MS);
 
   return (
     <View style={style}>

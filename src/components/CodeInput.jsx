@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {radii, spacing} from '../../assets/styles/layout';
+import {useTheme} from '../hooks/useTheme';
 import {useThemedStyles} from '../hooks/useThemedStyles';
 import {AppText} from './AppText';
 import {InlineMessage} from './InlineMessage';
@@ -10,6 +11,7 @@ import {InlineMessage} from './InlineMessage';
  * `onChangeText` receives the raw text, which the caller normalizes.
  */
 export const CodeInput = ({label, value, length, error, ...inputProps}) => {
+  const {isDark} = useTheme();
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(value.length, length - 1) : -1;
@@ -38,6 +40,7 @@ export const CodeInput = ({label, value, length, error, ...inputProps}) => {
           autoCorrect={false}
           spellCheck={false}
           caretHidden
+          keyboardAppearance={isDark ? 'dark' : 'light'}
           selectionColor="transparent"
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {TONES} from './tones';
@@ -9,21 +10,23 @@ export const InlineMessage = ({
   tone = 'error',
   icon = TONES[tone].icon,
   textColor,
+  isCompact,
   style,
 }) => {
+  const isError = tone === 'error';
+  useAnnouncement(isError ? message : null);
   if (!message) {
     return null;
   }
   const {color} = TONES[tone];
-  const isError = tone === 'error';
   return (
-    <View style={[styles.row, style]}>
+    <View collapsable={false} aria-live={isError ? 'polite' : 'off'} style={[styles.row, style]}>
       <Icon name={icon} size={15} color={color} style={styles.icon} />
       <AppText
         role={isError ? 'alert' : undefined}
-        aria-live={isError ? 'polite' : 'off'}
         variant="label"
-        color={textColor ?? color}>
+        color={textColor ?? color}
+        isCompact={isCompact}>
         {message}
       </AppText>
     </View>

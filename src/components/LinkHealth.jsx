@@ -25,8 +25,9 @@ export const LinkHealth = ({telemetry, textColor, detailColor = 'secondaryText'}
         textColor={textColor}
         tone={TONES_BY_HEALTH[linkHealth]}
         message={getLinkHealthText(telemetry)}
+        isCompact
       />
-      <AppText variant="caption" color={detailColor}>
+      <AppText variant="caption" color={detailColor} isCompact>
         {details.filter(Boolean).join(' · ')}
       </AppText>
     </View>

@@ -89,5 +89,11 @@ export const PickerField = ({style, ...pickerProps}) => {
 const styles = StyleSheet.create({
   box: {gap: 0, paddingRight: 10},
   value: {flex: 1},
-  transparentPicker: {position: 'absolute', width: '100%', height: '100%', opacity: 0},
+  // TalkBack skips a view whose opacity is 0.
+  transparentPicker: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.001,
+  },
 });

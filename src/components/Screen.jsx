@@ -1,9 +1,10 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes, spacing} from '../../assets/styles/layout';
 import {useThemedStyles} from '../hooks/useThemedStyles';
+import {FormScrollView} from './FormScrollView';
 import {ScreenHeader} from './ScreenHeader';
 
 /** The padding and spacing of a screen's content. A list passes it as `contentContainerStyle`. */
@@ -49,12 +50,9 @@ export const Screen = ({
           <ScreenHeader title={title} onBack={onBack} actions={actions} />
         )}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={screenContentStyle}
-            {...scrollProps}>
+          <FormScrollView contentContainerStyle={screenContentStyle} {...scrollProps}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={styles.body}>{children}</View>
         )}

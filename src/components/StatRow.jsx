@@ -14,9 +14,9 @@ export const StatRow = ({stats, labelColor = 'secondaryText', style}) => (
         <AppText variant="overline" color={labelColor} numberOfLines={1} isCompact>
           {label}
         </AppText>
-        <AppText variant="figure" color={color} numberOfLines={1} adjustsFontSizeToFit isCompact>
+        <AppText variant="statValue" color={color} numberOfLines={1} adjustsFontSizeToFit isCompact>
           {value ?? '–'}
-          <AppText variant="caption" color={labelColor} isCompact>{` ${unit}`}</AppText>
+          <AppText variant="statUnit" color={labelColor} isCompact>{` ${unit}`}</AppText>
         </AppText>
       </View>
     ))}

@@ -1,3 +1,4 @@
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {Chip} from './Chip';
 
 const PENDING_COLORS = {fillColor: 'warningFill', color: 'onWarningFill'};
@@ -18,5 +19,6 @@ const CHIPS_BY_STATE = {
 
 export const StateChip = ({state}) => {
   const chip = CHIPS_BY_STATE[state];
+  useAnnouncement(chip.label);
   return <Chip accessible role="status" aria-live="polite" aria-label={chip.label} {...chip} />;
 };

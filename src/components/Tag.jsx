@@ -9,7 +9,9 @@ export const Tag = ({label, icon}) => {
   return (
     <View style={styles.tag}>
       {icon && <Icon name={icon} size={12} />}
-      <AppText variant="captionBold">{label}</AppText>
+      <AppText variant="captionBold" isCompact>
+        {label}
+      </AppText>
     </View>
   );
 };

@@ -80,8 +80,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.touchTarget,
     padding: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     fontFamily: fonts.regular,
     fontSize: 16,
   },

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../assets/styles/layout';
 import {Button} from '../components/Button';
 import {Card} from '../components/Card';
@@ -49,7 +49,6 @@ export const ProfileForm = ({title, createDraft, isImported, onClose}) => {
 
   const startTest = () => {
     if (!form.revealErrors(path => path !== 'name')) {
-      Keyboard.dismiss();
       setIsTesting(true);
     }
   };

@@ -1,12 +1,11 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useMemo} from 'react';
 
 import {getCommandNoticeText} from '../messages/commandMessages';
 import {addPassphrases} from '../profiles/profilePassphrases';
 import {hasMissingPassphrase} from '../sessions/sessionPassphrases';
 import {useBroadcast} from './useBroadcast';
+import {useIsScreenVisible} from './useIsScreenVisible';
 import {useLiveToast} from './useLiveToast';
-import {useServices} from './useServices';
 import {useStore} from './useStore';
 
 /** Returns LiveView's `{broadcast, profile, session}` for the session that `guest` has joined. */
@@ -15,8 +14,7 @@ export function useGuestBroadcast(
   {profile: sessionProfile, passphrases, isControlTakenBack},
 ) {
   const showToast = useLiveToast();
-  const isFocused = useIsFocused();
-  const {isForeground} = useStore(useServices().appState);
+  const isScreenVisible = useIsScreenVisible();
   const {isPresent, endReason} = useStore(guest.store);
   const {isTallyEnabled, cueText, countdownSec} = useStore(guest.screenStore);
   const profile = useMemo(
@@ -26,9 +24,9 @@ export function useGuestBroadcast(
   const broadcast = useBroadcast(profile, {initialPosition: 'front'});
 
   useEffect(() => {
-    guest.setLiveScreenActive(isFocused && isForeground);
+    guest.setLiveScreenActive(isScreenVisible);
     return () => guest.setLiveScreenActive(false);
-  }, [guest, isFocused, isForeground]);
+  }, [guest, isScreenVisible]);
 
   useEffect(() => {
     const onCommandApplied = command => showToast({message: getCommandNoticeText(command)});

@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {createPlayback} from '../live/createPlayback';
+import {LIVE_ROUTE_NAMES} from './liveRouteNames';
 import {useRunReporting} from './useRunReporting';
 import {useServices} from './useServices';
-
-const BROADCAST_ROUTE_NAMES = ['Live', 'GuestLive'];
 
 /**
  * Returns the Player tab's playback, or null until it exists. It continues under the other tabs, so
@@ -25,7 +24,7 @@ export function usePlayback() {
   useEffect(
     () =>
       navigation.getParent().addListener('state', ({data: {state}}) => {
-        if (BROADCAST_ROUTE_NAMES.includes(state.routes[state.index].name)) {
+        if (LIVE_ROUTE_NAMES.includes(state.routes[state.index].name)) {
           playback?.stop();
         }
       }),

@@ -1,14 +1,16 @@
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {Keyboard, Platform, StyleSheet, useWindowDimensions} from 'react-native';
 import Modal from 'react-native-modal';
 
 const ANIMATION_MS = 220;
 
 /**
  * The one use of react-native-modal. iOS presents one modal at a time, so open the next one
- * from `onHidden`, which fires after the closing animation.
+ * from `onHidden`, which fires once this one is gone.
  */
 export const AppModal = ({isVisible, onClose, onHidden, children}) => {
   const {width, height} = useWindowDimensions();
+  // On iOS `onModalHide` precedes the native dismissal, during which a presentation is refused.
+  const hiddenEventProps = Platform.OS === 'ios' ? {onDismiss: onHidden} : {onModalHide: onHidden};
   return (
     <Modal
       isVisible={isVisible}
@@ -24,7 +26,9 @@ export const AppModal = ({isVisible, onClose, onHidden, children}) => {
       supportedOrientations={['portrait', 'landscape']}
       onBackButtonPress={onClose}
       onBackdropPress={onClose}
-      onModalHide={onHidden}
+      onAccessibilityEscape={onClose}
+      onModalWillShow={Keyboard.dismiss}
+      {...hiddenEventProps}
       style={styles.modal}>
       {children}
     </Modal>

@@ -1,7 +1,8 @@
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radii, sizes, spacing} from '../../assets/styles/layout';
 import {AppText} from '../components/AppText';
+import {FormScrollView} from '../components/FormScrollView';
 import {IconButton} from '../components/IconButton';
 import {useThemedStyles} from '../hooks/useThemedStyles';
 import {AppModal} from './AppModal';
@@ -21,12 +22,11 @@ export const BottomSheet = ({isVisible, title, onClose, onHidden, children}) => 
             </AppText>
             <IconButton icon="close" label="Dismiss" variant="plain" onPress={onClose} />
           </View>
-          <ScrollView
+          <FormScrollView
             alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         </View>
       </KeyboardAvoidingView>
     </AppModal>

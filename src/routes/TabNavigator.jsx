@@ -37,6 +37,8 @@ export const TabNavigator = () => {
     <Tab.Navigator
       screenOptions={({route}) => ({
         headerShown: false,
+        // The bar has a fixed height, which a scaled label overflows on Android.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelStyle: textVariants.captionBold,
         tabBarStyle: {

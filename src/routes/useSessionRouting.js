@@ -2,15 +2,13 @@ import {StackActions} from '@react-navigation/native';
 import {useContext, useEffect, useEffectEvent, useState} from 'react';
 
 import {SessionsContext} from '../context/SessionsContext';
+import {LIVE_ROUTE_NAMES} from '../hooks/liveRouteNames';
 import {useAuth} from '../hooks/useAuth';
 import {useIsStreamActive} from '../hooks/useIsStreamActive';
 import {useMembership} from '../hooks/useMembership';
 import {useServices} from '../hooks/useServices';
 import {useToast} from '../hooks/useToast';
 import {parseInviteLink} from '../sessions/parseInvite';
-
-/** These hold the camera, so Join replaces them instead of covering them. */
-const CAMERA_ROUTE_NAMES = ['Live', 'GuestLive'];
 
 /** Join also exists signed out, so the navigator would keep it as the root after a sign-out. */
 function useSignInReset(navigationRef) {
@@ -39,7 +37,8 @@ export function useSessionRouting(navigationRef) {
     const currentRouteName = navigationRef.getCurrentRoute().name;
     if (isStreamActive && currentRouteName !== routeName) {
       showToast({message: 'Stop the stream, then open the invite again.', tone: 'warning'});
-    } else if (CAMERA_ROUTE_NAMES.includes(currentRouteName)) {
+    } else if (LIVE_ROUTE_NAMES.includes(currentRouteName)) {
+      // A covered Live screen would keep the camera, so Join replaces it.
       navigationRef.dispatch(StackActions.popTo(routeName, params));
     } else {
       navigationRef.navigate(routeName, params, {pop: true});

@@ -14,9 +14,11 @@ import {useAuth} from '../hooks/useAuth';
 import {useMembership} from '../hooks/useMembership';
 import {useSessionClient} from '../hooks/useSessionClient';
 import {useStore} from '../hooks/useStore';
+import {useTheme} from '../hooks/useTheme';
 import {NewSessionSheet} from '../modals/NewSessionSheet';
 
 export const SessionsScreen = ({navigation}) => {
+  const {colors} = useTheme();
   const {user} = useAuth();
   const {host} = useSessionClient();
   const {joinedSession} = useMembership();
@@ -56,7 +58,13 @@ export const SessionsScreen = ({navigation}) => {
       <IconButton icon="plus" label="New session" variant="primary" onPress={openNewSession} />
     </>
   );
-  const refreshControl = <RefreshControl refreshing={refresh.isPending} onRefresh={refresh.run} />;
+  const refreshControl = (
+    <RefreshControl
+      refreshing={refresh.isPending}
+      tintColor={colors.secondaryText}
+      onRefresh={refresh.run}
+    />
+  );
 
   return (
     <Screen title="Sessions" actions={!isEmpty && actions} scrollProps={{refreshControl}}>

@@ -1,19 +1,18 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useAuth} from '../../hooks/useAuth';
-import {usePolledValue} from '../../hooks/usePolledValue';
+import {useNow} from '../../hooks/useNow';
 import {getAccountErrorText} from '../../messages/accountMessages';
 import {Button} from '../Button';
 import {InlineMessage} from '../InlineMessage';
-import {StyleSheet} from 'react-native';
 
 const RESEND_DELAY_SEC = 30;
-const CLOCK_INTERVAL_MS = 250;
 
 export const ResendCodeButton = ({email, onCodeSent}) => {
   const {api} = useAuth();
   const [sentAtMs, setSentAtMs] = useState(Date.now);
-  const elapsedMs = Math.max(0, usePolledValue(Date.now, CLOCK_INTERVAL_MS) - sentAtMs);
+  const elapsedMs = Math.max(0, useNow('second') - sentAtMs);
   const remainingSec = RESEND_DELAY_SEC - Math.floor(elapsedMs / 1000);
 
   const resendCode = useAsyncAction(async () => {

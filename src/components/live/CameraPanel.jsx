@@ -92,7 +92,6 @@ export const CameraPanel = ({broadcast, actions, isStartBlocked, onClose}) => {
         </View>
         <WhiteBalanceControl {...controlProps} value={camera} onChange={changeSetting} />
         <View style={styles.footer}>
-          {' '}
           <Button
             {...streamButtonProps}
             onPress={toggleStream}

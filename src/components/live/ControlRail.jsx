@@ -1,4 +1,5 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {useOverlayPadding} from '../../hooks/useOverlayPadding';
 import {useStore} from '../../hooks/useStore';
 import {useStreamAction} from '../../hooks/useStreamAction';
@@ -12,6 +13,7 @@ const MIN_REGULAR_WINDOW_SIDE = 360;
 export const ControlRail = ({broadcast, actions, isStartBlocked, onOpenPanel}) => {
   const {changeSetting} = actions;
   const {width, height} = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const padding = useOverlayPadding();
   const streamAction = useStreamAction({broadcast, actions, isStartBlocked});
   const {camera, capabilities, isReady, isReturnMuted} = useStore(broadcast.store);
@@ -20,7 +22,7 @@ export const ControlRail = ({broadcast, actions, isStartBlocked, onOpenPanel}) =
   const otherPosition = capabilities?.positions.find(position => position !== camera.position);
 
   return (
-    <View style={[styles.rail, padding, width > height ? styles.vertical : styles.horizontal]}>
+    <View style={[styles.rail, padding, isLandscape ? styles.vertical : styles.horizontal]}>
       <RailButton
         size={size}
         icon={camera.micMuted ? 'microphone-off' : 'microphone'}

@@ -45,7 +45,7 @@ export const LiveOverlay = ({
   const topBarProps = {broadcast, isRemoteActive: session?.isRemoteActive, closeLabel, onClose};
   const onAirChip = session?.isTallyEnabled && <OnAirChip />;
   const cueBanner = Boolean(session?.cueText) && <CueBanner text={session.cueText} />;
-  const hasRoomForSummary = !isPanelOpen && !(isShortWindow && cueBanner);
+  const isSummaryVisible = !isPanelOpen && !(isShortWindow && cueBanner);
   const handover = session && <ControlHandover session={session} />;
   const summaryProps = {outbound: broadcast.outbound, profile, isInSession: Boolean(session)};
   const status = (
@@ -87,7 +87,7 @@ export const LiveOverlay = ({
             <TopBar {...topBarProps} />
             {onAirChip}
             {cueBanner}
-            {hasRoomForSummary && <StreamSummary {...summaryProps} />}
+            {isSummaryVisible && <StreamSummary {...summaryProps} />}
             <MessageArea pip={pip}>{status}</MessageArea>
             {!isPanelOpen && (
               <>

@@ -1,23 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../../assets/styles/layout';
 import {useStore} from '../../hooks/useStore';
-import {getBitrateParts} from '../../utils/format';
 import {BitrateGraph} from '../BitrateGraph';
+import {buildSenderStats} from '../buildSenderStats';
 import {LinkHealth} from '../LinkHealth';
 import {StatRow} from '../StatRow';
 
 /** The only component of Live that subscribes to telemetry, which changes every second. */
 export const LiveStats = ({telemetryStore}) => {
   const {latest, history} = useStore(telemetryStore);
-  const stats = [
-    {label: 'Bitrate', ...(latest && getBitrateParts(latest.sendKbps))},
-    {label: 'RTT', value: latest?.rttMs, unit: 'ms'},
-    {label: 'Loss', value: latest?.lossPct.toFixed(1), unit: '%'},
-  ];
   return (
     <>
       <View style={styles.row}>
-        <StatRow stats={stats} labelColor="overlayText" style={styles.figures} />
+        <StatRow stats={buildSenderStats(latest)} labelColor="overlayText" style={styles.figures} />
         <BitrateGraph
           valuesKbps={history.map(record => record.sendKbps)}
           height={36}

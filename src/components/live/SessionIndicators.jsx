@@ -2,23 +2,27 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {darkColors} from '../../../assets/styles/colors';
 import {spacing} from '../../../assets/styles/layout';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {Chip} from '../Chip';
 import {Icon} from '../Icon';
 import {OverlayCard} from './OverlayCard';
 
-export const OnAirChip = () => (
-  <Chip
-    accessible
-    role="alert"
-    aria-live="assertive"
-    label="ON AIR"
-    icon="access-point"
-    fillColor="live"
-    style={styles.onAir}
-  />
-);
+export const OnAirChip = () => {
+  useAnnouncement('On air');
+  return (
+    <Chip
+      accessible
+      role="alert"
+      aria-live="assertive"
+      label="ON AIR"
+      icon="access-point"
+      fillColor="live"
+      style={styles.onAir}
+    />
+  );
+};
 
 /** The largest safe-area inset approximates the radius of the display's corners. */
 export const TallyBorder = () => {
@@ -31,19 +35,23 @@ export const TallyBorder = () => {
   );
 };
 
-export const CueBanner = ({text}) => (
-  <OverlayCard
-    accessible
-    role="alert"
-    aria-live="assertive"
-    aria-label={`Cue from the studio: ${text}`}
-    style={styles.cue}>
-    <Icon name="message-text" size={20} color="onWarningFill" />
-    <AppText variant="heading" color="onWarningFill" isCompact>
-      {text}
-    </AppText>
-  </OverlayCard>
-);
+export const CueBanner = ({text}) => {
+  const label = `Cue from the studio: ${text}`;
+  useAnnouncement(label);
+  return (
+    <OverlayCard
+      accessible
+      role="alert"
+      aria-live="assertive"
+      aria-label={label}
+      style={styles.cue}>
+      <Icon name="message-text" size={20} color="onWarningFill" />
+      <AppText variant="heading" color="onWarningFill" isCompact>
+        {text}
+      </AppText>
+    </OverlayCard>
+  );
+};
 
 /** Takes control from the operator, or gives it back. */
 export const ControlHandover = ({session}) => {

@@ -11,7 +11,7 @@ export const StatusCard = ({icon, tone, title, message, detail, isCompact, style
   const isShort = useIsShortWindow() || isCompact;
   return (
     <OverlayCard style={[styles.card, isShort && styles.shortCard, style]}>
-      <ScrollView alwaysBounceVertical={false} style={styles.scroller}>
+      <ScrollView alwaysBounceVertical={false} style={styles.scrollView}>
         <View accessible role="alert" aria-live="polite" style={styles.texts}>
           <View style={[styles.header, isShort && styles.shortHeader]}>
             <Icon name={icon} size={isShort ? 22 : 32} color={TONES[tone].color} />
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,
   },
-  scroller: {flexGrow: 0},
+  scrollView: {flexGrow: 0},
   texts: {gap: spacing.xs},
   header: {alignItems: 'center', justifyContent: 'center', gap: 6},
   shortHeader: {flexDirection: 'row'},

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {sizes} from '../../../assets/styles/layout';
-import {usePolledValue} from '../../hooks/usePolledValue';
+import {useNow} from '../../hooks/useNow';
 import {useStore} from '../../hooks/useStore';
 import {isRunActive} from '../../live/runState';
 import {formatElapsedTime, getVideoLabels} from '../../utils/format';
@@ -8,11 +8,8 @@ import {Chip} from '../Chip';
 import {IconButton} from '../IconButton';
 import {StateChip} from '../StateChip';
 
-/** Well under a second, so that timer jitter never skips a digit. */
-const CLOCK_INTERVAL_MS = 250;
-
 const ElapsedTimeChip = ({startedAt}) => {
-  const elapsedTime = formatElapsedTime(usePolledValue(Date.now, CLOCK_INTERVAL_MS) - startedAt);
+  const elapsedTime = formatElapsedTime(useNow('second') - startedAt);
   return (
     <Chip
       accessible

@@ -1,10 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {GestureDetector, Pressable} from 'react-native-gesture-handler';
+import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import {darkColors} from '../../../assets/styles/colors';
 import {radii, spacing} from '../../../assets/styles/layout';
 import {usePipDrag} from '../../hooks/usePipDrag';
 import {AppText} from '../AppText';
+import {GesturePressable} from '../GesturePressable';
 
 /** Fills the window, or with `isPip` becomes a draggable picture-in-picture at `pipFrame`. */
 export const VideoPane = ({
@@ -42,11 +43,11 @@ export const VideoPane = ({
             </View>
           )}
           {isPip && onSwap && (
-            <Pressable
-              role="button"
-              aria-label={swapLabel}
+            <GesturePressable
+              label={swapLabel}
               onPress={onSwap}
-              style={({pressed}) => [styles.full, pressed && styles.pressed]}
+              style={styles.full}
+              pressedStyle={styles.pressed}
             />
           )}
         </Animated.View>

@@ -41,7 +41,7 @@ export const PlaybackDetails = ({playback, source, onEditProfile}) => {
     <View style={styles.fill}>
       <ScrollView
         alwaysBounceVertical={false}
-        style={styles.scroller}
+        style={styles.scrollView}
         contentContainerStyle={styles.content}>
         <View style={styles.header}>
           <View style={styles.fill}>
@@ -74,7 +74,7 @@ export const PlaybackDetails = ({playback, source, onEditProfile}) => {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  scroller: {flexGrow: 0},
+  scrollView: {flexGrow: 0},
   content: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md},
   header: {flexDirection: 'row', alignItems: 'center'},
   audioCard: {gap: spacing.sm},

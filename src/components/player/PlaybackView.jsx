@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {DarkThemeProvider} from '../../context/ThemeContext';
@@ -21,17 +22,19 @@ export const PlaybackView = ({
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const isShortWindow = useIsShortWindow();
+  // An invite link can open Join over full screen, and Join needs the status bar and Back.
+  const isCoveringWindow = useIsFocused() && isFullScreen;
   const isStacked = !isFullScreen && !isLandscape;
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  useHardwareBack(isFullScreen, onToggleFullScreen);
+  useHardwareBack(isCoveringWindow, onToggleFullScreen);
 
   return (
     <View style={[styles.screen, isLandscape && styles.row, !isFullScreen && safeAreaStyle]}>
-      {isFullScreen && <StatusBar hidden />}
+      {isCoveringWindow && <StatusBar hidden />}
       {isStacked && !isShortWindow && <ScreenHeader title="Player" />}
       <View style={[styles.video, isStacked ? styles.stackedVideo : styles.fillingVideo]}>
         <DarkThemeProvider>

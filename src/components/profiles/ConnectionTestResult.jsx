@@ -1,4 +1,5 @@
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useConnectionTest} from '../../hooks/useConnectionTest';
 import {useTheme} from '../../hooks/useTheme';
 import {getStreamErrorText} from '../../messages/streamMessages';
@@ -27,6 +28,7 @@ function describeResult(endpoint, result) {
 export const ConnectionTestResult = ({label, endpoint}) => {
   const {colors} = useTheme();
   const {tone, title, message} = describeResult(endpoint, useConnectionTest(endpoint));
+  useAnnouncement(tone ? `${label}: ${title}` : null);
   return (
     <Card accessible aria-live="polite" style={[styles.card, {backgroundColor: colors.input}]}>
       {tone ? (

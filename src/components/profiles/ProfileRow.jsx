@@ -1,31 +1,28 @@
 import {StyleSheet, View} from 'react-native';
-import {Pressable} from 'react-native-gesture-handler';
-import {opacities, sizes} from '../../../assets/styles/layout';
+import {sizes} from '../../../assets/styles/layout';
 import {formatMode} from '../../utils/format';
 import {Card} from '../Card';
+import {GesturePressable} from '../GesturePressable';
 import {Icon} from '../Icon';
 import {ProfileSummary} from './ProfileSummary';
 
-/** Uses gesture-handler's Pressable, which the surrounding swipe gesture can cancel. */
 export const ProfileRow = ({profile, onPress, onMenuPress}) => (
   <Card style={styles.card}>
     <View style={styles.main}>
-      <Pressable
-        role="button"
-        aria-label={profile.name}
+      <GesturePressable
+        label={profile.name}
         accessibilityHint={`Opens this ${formatMode(profile.mode)} profile`}
         onPress={onPress}
-        style={({pressed}) => [styles.summary, pressed && styles.pressed]}>
+        style={styles.summary}>
         <ProfileSummary profile={profile} />
-      </Pressable>
+      </GesturePressable>
     </View>
-    <Pressable
-      role="button"
-      aria-label={`Options for ${profile.name}`}
+    <GesturePressable
+      label={`Options for ${profile.name}`}
       onPress={onMenuPress}
-      style={({pressed}) => [styles.menu, pressed && styles.pressed]}>
+      style={styles.menu}>
       <Icon name="dots-vertical" color="secondaryText" />
-    </Pressable>
+    </GesturePressable>
   </Card>
 );
 
@@ -34,5 +31,4 @@ const styles = StyleSheet.create({
   main: {flex: 1},
   summary: {paddingVertical: 12, paddingLeft: 14},
   menu: {width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center'},
-  pressed: {opacity: opacities.pressed},
 });

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Pressable} from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import {opacities, radii, spacing} from '../../../assets/styles/layout';
+import {radii, spacing} from '../../../assets/styles/layout';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {AppText} from '../AppText';
+import {GesturePressable} from '../GesturePressable';
 import {Icon} from '../Icon';
 
 /** Reveals `actions` (`{label, icon, isDestructive, onPress}`) when swiped to the left. */
@@ -15,28 +15,22 @@ export const SwipeRow = ({actions, children}) => {
   const renderActions = (progress, translation, swipeable) => (
     <View aria-hidden={!isOpen} style={styles.actions}>
       {actions.map(({label, icon, isDestructive, onPress}) => (
-        <Pressable
+        <GesturePressable
           key={label}
-          role="button"
-          aria-label={label}
+          label={label}
           onPress={() => {
             swipeable.close();
             onPress();
           }}
-          style={({pressed}) => [
-            styles.action,
-            isDestructive && styles.destructive,
-            pressed && styles.pressed,
-          ]}>
+          style={[styles.action, isDestructive && styles.destructive]}>
           <Icon name={icon} color={isDestructive ? 'onFill' : 'text'} />
           <AppText
             variant="captionBold"
             color={isDestructive ? 'onFill' : 'text'}
-            numberOfLines={1}
-            adjustsFontSizeToFit>
+            allowFontScaling={false}>
             {label}
           </AppText>
-        </Pressable>
+        </GesturePressable>
       ))}
     </View>
   );
@@ -69,5 +63,4 @@ const createStyles = colors =>
       backgroundColor: colors.border,
     },
     destructive: {marginRight: 1, backgroundColor: colors.danger},
-    pressed: {opacity: opacities.pressed},
   });

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../../assets/styles/layout';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {getCommandLabel, getCommandStatusText} from '../../messages/commandMessages';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
@@ -14,18 +15,15 @@ const APPEARANCES_BY_STATUS = {
 
 /** Renders nothing without a `command`. */
 export const CommandStatus = ({command}) => {
+  const text = command && getCommandStatusText(command);
+  const label = command && `${getCommandLabel(command.field)}: ${text}`;
+  useAnnouncement(label);
   if (!command) {
     return null;
   }
   const {icon, color} = APPEARANCES_BY_STATUS[command.status];
-  const text = getCommandStatusText(command);
   return (
-    <View
-      accessible
-      role="status"
-      aria-live="polite"
-      aria-label={`${getCommandLabel(command.field)}: ${text}`}
-      style={styles.status}>
+    <View accessible role="status" aria-live="polite" aria-label={label} style={styles.status}>
       <Icon name={icon} size={15} color={color} />
       <AppText variant="labelBold" color={color} numberOfLines={1} isCompact>
         {text}

@@ -3,9 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../../assets/styles/layout';
 import {useGuestTelemetry} from '../../hooks/useGuestTelemetry';
 import {getSuggestedLatencyMs} from '../../streaming/linkHealth';
-import {getBitrateParts, getVideoLabels} from '../../utils/format';
+import {getVideoLabels} from '../../utils/format';
 import {AppText} from '../AppText';
 import {BitrateGraph} from '../BitrateGraph';
+import {buildSenderStats} from '../buildSenderStats';
 import {Button} from '../Button';
 import {Card} from '../Card';
 import {LinkHealth} from '../LinkHealth';
@@ -19,14 +20,6 @@ const RTT_PEAK_RECORD_COUNT = 10;
 /** Advice follows the recent peak, so that it does not come and go and shift the controls below. */
 function getPeakRttMs(history) {
   return Math.max(...history.slice(-RTT_PEAK_RECORD_COUNT).map(({rttMs}) => rttMs));
-}
-
-function buildStats(record) {
-  return [
-    {label: 'Bitrate', ...(record && getBitrateParts(record.sendKbps))},
-    {label: 'RTT', ...(record && {value: Math.round(record.rttMs), unit: 'ms'})},
-    {label: 'Loss', ...(record && {value: record.lossPct.toFixed(1), unit: '%'})},
-  ];
 }
 
 /** The only part of Remote Control that telemetry re-renders. */
@@ -43,7 +36,7 @@ export const TelemetryCard = ({guest, remote}) => {
   return (
     <Card style={styles.card}>
       <View style={styles.stats}>
-        <StatRow stats={buildStats(record)} style={styles.flexible} />
+        <StatRow stats={buildSenderStats(record)} style={styles.flexible} />
         <StatRow stats={[{label: 'FPS', value: measuredFps}]} style={styles.fps} />
       </View>
       <View style={styles.graph}>

@@ -29,6 +29,8 @@ export const VideoSection = ({remote}) => {
         <RemoteChoice remote={remote} field="codec" values={CODECS} value={codec} />
         <CommandField command={commands.bitrateKbps}>
           <SliderField
+            // iOS clamps a new value to the previous maximum, so a new range needs a new slider.
+            key={resolution}
             label="Bitrate"
             value={bitrateKbps}
             range={{min: BITRATE_KBPS_RANGE.min, max: BITRATE_CAPS_KBPS[resolution]}}

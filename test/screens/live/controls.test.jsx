@@ -3,7 +3,7 @@ import {State} from 'react-native-gesture-handler';
 import {buildProfile, buildVideoConfig} from '../../fakes/builders';
 import {buildCameraCapabilities, createFakeCamera} from '../../fakes/createFakeCamera';
 import {BASIC_CAMERA} from '../../live/broadcastFixtures';
-import {chooseSegment, pressButton, toggleSwitch} from '../../userActions';
+import {chooseSegment, getSlider, pressButton, toggleSwitch} from '../../userActions';
 import {
   getStateChip,
   goLive,
@@ -15,7 +15,7 @@ import {
 } from './liveActions';
 
 const dragSlider = (label, value) =>
-  simulateDevice(() => fireEvent(screen.getByLabelText(label), 'valueChange', value));
+  simulateDevice(() => fireEvent(getSlider(label), 'valueChange', value));
 
 describe('camera switch', () => {
   test('acceptance check 12: the preview shows the front camera and the stream stays Live', async () => {
@@ -87,6 +87,19 @@ describe('camera panel', () => {
 
     expect(camera.getLastSession().state[field]).toBe(value);
     expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  test('a screen reader steps a slider', async () => {
+    const {camera} = await openProfile();
+    await pressButton('Camera');
+
+    await simulateDevice(() =>
+      fireEvent(screen.getByRole('adjustable', {name: 'Exposure'}), 'accessibilityAction', {
+        nativeEvent: {actionName: 'decrement'},
+      }),
+    );
+
+    expect(camera.getLastSession().state.exposureBias).toBe(-0.1);
   });
 
   test('manual white balance sets a temperature', async () => {

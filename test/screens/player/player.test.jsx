@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {StatusBar} from 'react-native';
 import {buildEndpoint, buildProfile} from '../../fakes/builders';
 import {createFakeEngine} from '../../fakes/createFakeEngine';
 import {advanceTime, renderApp} from '../../renderApp';
@@ -176,7 +177,30 @@ describe('playing', () => {
   });
 });
 
+test('the meters stop polling under another tab', async () => {
+  const {engine} = await playProfile();
+  await pressButton('Profiles');
+  const getAudioLevels = jest.spyOn(engine.receivers[0], 'getAudioLevels');
+
+  await advanceTime(1000);
+
+  expect(getAudioLevels).not.toHaveBeenCalled();
+});
+
 describe('full screen', () => {
+  test('returns the status bar when an invite opens Join over a failed feed', async () => {
+    const {engine, links} = await playProfile();
+    await pressButton('Full screen');
+    engine.peer.setMode('wrongPassphrase');
+    engine.peer.closeConnections();
+    await advanceTime(5000);
+
+    await simulateDevice(() => links.openUrl('cueline://join/K7M4QX'));
+
+    const statusBars = screen.UNSAFE_getAllByType(StatusBar);
+    expect(statusBars.some(({props}) => props.hidden)).toBe(false);
+  });
+
   test('hides the tab bar until it is left', async () => {
     await playProfile();
 

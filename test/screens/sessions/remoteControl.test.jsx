@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {createFakeEngine} from '../../fakes/createFakeEngine';
 import {createFakeServices} from '../../fakes/createFakeServices';
@@ -6,6 +6,7 @@ import {advanceTime} from '../../renderApp';
 import {
   chooseSegment,
   fillField,
+  getSlider,
   pressButton,
   pressSheetButton,
   releaseSlider,
@@ -41,13 +42,26 @@ test('shows the figures, target, link health, battery and temperature of a live 
 
 test('telemetry does not re-render the controls', async () => {
   await renderRemoteControl({isLive: true});
-  const getSliderHandler = () => screen.getByLabelText('Bitrate').props.onChange;
+  const getSliderHandler = () => getSlider('Bitrate').props.onValueChange;
   const initialHandler = getSliderHandler();
 
   await advanceTime(3000);
 
   expect(initialHandler).toBeInstanceOf(Function);
   expect(getSliderHandler()).toBe(initialHandler);
+});
+
+test('a drag whose start and first value arrive together sends nothing until release', async () => {
+  const {phone} = await renderRemoteControl();
+  const {onSlidingStart, onValueChange} = getSlider('Bitrate').props;
+
+  await act(async () => {
+    onSlidingStart();
+    onValueChange(1000);
+  });
+  await advanceTime(1000);
+
+  expect(getSettings(phone).effectiveVideo.bitrateKbps).toBe(4000);
 });
 
 test('suggests a latency of 4× the RTT, and applies it after a confirmation', async () => {
