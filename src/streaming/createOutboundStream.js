@@ -1,3 +1,4 @@
+import {CodedError} from '../utils/CodedError';
 import {createBitrateControl} from './bitrate/createBitrateControl';
 import {createStateMachine} from './createStateMachine';
 import {createTelemetry} from './createTelemetry';
@@ -81,7 +82,7 @@ export function createOutboundStream({engine, network, sender}) {
       await sender
         .setVideoSettings(toVideoSettings(run.video, run.orientation))
         .catch(error => failRun(run, error));
-      throw Object.assign(new Error(cause.message, {cause}), {code: 'ENCODER_FAILED'});
+      throw new CodedError('ENCODER_FAILED', cause.message);
     }
   }
 
