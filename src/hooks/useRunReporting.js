@@ -1,6 +1,7 @@
 import {useContext, useEffect, useEffectEvent} from 'react';
 import {StreamActivityContext} from '../context/StreamActivityContext';
 import {observeRuns} from '../settings/observeRuns';
+import {ignoreFailure} from '../utils/ignoreFailure';
 import {useAuth} from './useAuth';
 import {useServices} from './useServices';
 import {useSettings} from './useSettings';
@@ -18,7 +19,7 @@ export function useRunReporting({runStore, mode, codec = null}) {
   const sendDiagnostics = useEffectEvent(summary => {
     if (settings.isDiagnosticsEnabled) {
       // A lost record is not worth interrupting the user.
-      api.sendDiagnostics({appVersion, platform, mode, codec, ...summary}).catch(() => {});
+      api.sendDiagnostics({appVersion, platform, mode, codec, ...summary}).catch(ignoreFailure);
     }
   });
 

@@ -5,5 +5,6 @@ import {useStore} from './useStore';
 /** Returns the stored `theme` (system, light or dark) and `setTheme`, which rejects on failure. */
 export function useThemeSetting() {
   const {store, update} = useContext(DeviceSettingsContext);
-  return {theme: useStore(store).values.theme, setTheme: theme => update({theme})};
+  const {values, isUnreadable} = useStore(store);
+  return {theme: values.theme, isUnreadable, setTheme: theme => update({theme})};
 }

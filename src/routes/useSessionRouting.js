@@ -13,14 +13,18 @@ import {parseInviteLink} from '../sessions/parseInvite';
 /** Join also exists signed out, so the navigator would keep it as the root after a sign-out. */
 function useSignInReset(navigationRef) {
   const manager = useContext(SessionsContext);
-  const isSignedOut = !useAuth().user;
+  const {user, isTokenRevoked} = useAuth();
+  const isSignedOut = !user;
 
   useEffect(() => {
-    const isJoinRoot = navigationRef.getRootState().routes[0].name === 'Join';
-    if (isSignedOut && isJoinRoot && !manager.store.getSnapshot().isJoining) {
+    const [rootRoute] = navigationRef.getRootState().routes;
+    // The server deletes inactive guests. Their new invite stays open, and joining creates a user.
+    const hasPendingInvite = isTokenRevoked && Boolean(rootRoute.params?.code);
+    const isJoinInUse = hasPendingInvite || manager.store.getSnapshot().isJoining;
+    if (isSignedOut && rootRoute.name === 'Join' && !isJoinInUse) {
       navigationRef.reset({routes: [{name: 'SignIn'}]});
     }
-  }, [isSignedOut, manager, navigationRef]);
+  }, [isSignedOut, isTokenRevoked, manager, navigationRef]);
 }
 
 /** Opens invite links, and on a launch without one returns to the joined session. */

@@ -25,7 +25,7 @@ export const SettingsScreen = ({navigation}) => {
   const {config} = useServices();
   const {user, serverUrl} = useAuth();
   const {settings, isLoaded, isUnreadable, updateSettings} = useSettings();
-  const {theme, setTheme} = useThemeSetting();
+  const {theme, isUnreadable: isThemeUnreadable, setTheme} = useThemeSetting();
   const showToast = useToast();
 
   const showSaveError = () =>
@@ -34,7 +34,7 @@ export const SettingsScreen = ({navigation}) => {
 
   return (
     <Screen title="Settings" onBack={user.isAnonymous ? navigation.goBack : undefined}>
-      {isUnreadable && (
+      {(isUnreadable || isThemeUnreadable) && (
         <Banner
           tone="warning"
           title="Your settings can’t be read"

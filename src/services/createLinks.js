@@ -1,6 +1,7 @@
 export function createLinks(linking) {
   return {
-    getInitialUrl: () => linking.getInitialURL(),
+    // Android rejects when it cannot read the launch intent, which leaves no link to open.
+    getInitialUrl: () => linking.getInitialURL().catch(() => null),
 
     subscribe(listener) {
       const subscription = linking.addEventListener('url', ({url}) => listener(url));

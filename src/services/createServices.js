@@ -64,7 +64,11 @@ export function createServices() {
       appState,
     }),
     haptics: {vibrate: () => Vibration.vibrate()},
-    clipboard: {getText: () => Clipboard.getString(), setText: text => Clipboard.setString(text)},
+    clipboard: {
+      // Android rejects when it cannot read the clipboard, which leaves nothing to paste.
+      getText: () => Clipboard.getString().catch(() => ''),
+      setText: text => Clipboard.setString(text),
+    },
     links: createLinks(Linking),
     getRandomBytes,
     createApiClient,

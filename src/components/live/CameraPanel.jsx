@@ -5,7 +5,6 @@ import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useOverlayPadding} from '../../hooks/useOverlayPadding';
 import {useStore} from '../../hooks/useStore';
-import {useStreamAction} from '../../hooks/useStreamAction';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {ExposureControl} from '../camera/ExposureControl';
@@ -25,16 +24,11 @@ const ToggleButton = ({isChecked, ...buttonProps}) => (
 );
 
 /** Takes the rail's position and leaves the rest of the preview free for focus taps. */
-export const CameraPanel = ({broadcast, actions, isStartBlocked, onClose}) => {
+export const CameraPanel = ({broadcast, actions, streamAction, onClose}) => {
   const {changeSetting} = actions;
   const isLandscape = useIsLandscape();
   const isShortWindow = useIsShortWindow();
   const {paddingRight, paddingBottom} = useOverlayPadding();
-  const {isStart, onPress, ...streamButtonProps} = useStreamAction({
-    broadcast,
-    actions,
-    isStartBlocked,
-  });
   const {camera, capabilities, isReady} = useStore(broadcast.store);
   const controlProps = {capabilities, disabled: !isReady, isContinuous: true};
   const isFocusLocked = camera.focusMode === 'locked';
@@ -42,7 +36,7 @@ export const CameraPanel = ({broadcast, actions, isStartBlocked, onClose}) => {
 
   const toggleStream = () => {
     onClose();
-    onPress();
+    streamAction.onPress();
   };
 
   return (
@@ -93,9 +87,11 @@ export const CameraPanel = ({broadcast, actions, isStartBlocked, onClose}) => {
         <WhiteBalanceControl {...controlProps} value={camera} onChange={changeSetting} />
         <View style={styles.footer}>
           <Button
-            {...streamButtonProps}
+            label={streamAction.label}
+            icon={streamAction.icon}
+            disabled={streamAction.disabled}
             onPress={toggleStream}
-            variant={isStart ? 'primary' : 'live'}
+            variant={streamAction.isStart ? 'primary' : 'live'}
             isSmall={isShortWindow}
           />
         </View>

@@ -2,7 +2,6 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {useOverlayPadding} from '../../hooks/useOverlayPadding';
 import {useStore} from '../../hooks/useStore';
-import {useStreamAction} from '../../hooks/useStreamAction';
 import {RailButton} from './RailButton';
 import {StreamButton} from './StreamButton';
 
@@ -10,12 +9,11 @@ const REGULAR_SIZES = {size: 58, streamButtonSize: 78};
 const COMPACT_SIZES = {size: 52, streamButtonSize: 72};
 const MIN_REGULAR_WINDOW_SIDE = 360;
 
-export const ControlRail = ({broadcast, actions, isStartBlocked, onOpenPanel}) => {
+export const ControlRail = ({broadcast, actions, streamAction, onOpenPanel}) => {
   const {changeSetting} = actions;
   const {width, height} = useWindowDimensions();
   const isLandscape = useIsLandscape();
   const padding = useOverlayPadding();
-  const streamAction = useStreamAction({broadcast, actions, isStartBlocked});
   const {camera, capabilities, isReady, isReturnMuted} = useStore(broadcast.store);
   const {size, streamButtonSize} =
     Math.min(width, height) < MIN_REGULAR_WINDOW_SIDE ? COMPACT_SIZES : REGULAR_SIZES;

@@ -5,6 +5,7 @@ import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useOverlayPadding} from '../../hooks/useOverlayPadding';
+import {useStreamAction} from '../../hooks/useStreamAction';
 import {BroadcastStatus} from './BroadcastStatus';
 import {CameraPanel} from './CameraPanel';
 import {ControlRail} from './ControlRail';
@@ -36,7 +37,8 @@ export const LiveOverlay = ({
   useHardwareBack(isPanelOpen, closePanel);
 
   const isStartBlocked = Boolean(session?.isWaitingForStudio || session?.endReason);
-  const controlProps = {broadcast, actions, isStartBlocked};
+  const streamAction = useStreamAction({broadcast, actions, isStartBlocked});
+  const controlProps = {broadcast, actions, streamAction};
   const controls = isPanelOpen ? (
     <CameraPanel {...controlProps} onClose={closePanel} />
   ) : (

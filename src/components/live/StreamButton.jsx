@@ -7,12 +7,15 @@ import {Icon} from '../Icon';
 import {Touchable} from '../Touchable';
 
 /** The rail's large button. `action` comes from `useStreamAction`. */
-export const StreamButton = ({action: {isStart, label, icon, disabled, onPress}, size}) => (
+export const StreamButton = ({
+  action: {isStart, isDebouncing, label, icon, disabled, onPress},
+  size,
+}) => (
   <Touchable
     aria-label={label}
-    disabled={disabled}
+    disabled={disabled || isDebouncing}
     onPress={() => onPress()}
-    style={[styles.button, {width: size, height: size}]}>
+    style={[styles.button, {width: size, height: size}, isDebouncing && styles.opaque]}>
     {isStart && <GradientFill />}
     {isStart ? <Icon name={icon} size={26} color="onFill" /> : <View style={styles.stopMark} />}
     <AppText variant="captionBold" allowFontScaling={false}>
@@ -31,6 +34,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: darkColors.overlay,
   },
+  opaque: {opacity: 1},
   ring: {
     position: 'absolute',
     inset: 0,

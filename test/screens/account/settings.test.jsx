@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {darkColors} from '../../../assets/styles/colors';
 import {buildEndpoint, buildProfile} from '../../fakes/builders';
 import {GUEST_USER} from '../../fakes/createFakeBackend';
+import {createFakeServices} from '../../fakes/createFakeServices';
 import {renderApp} from '../../renderApp';
 import {
   chooseSegment,
@@ -25,6 +26,16 @@ async function streamOnce() {
   await goLive(profile.name);
   await pressButton('Stop');
 }
+
+test('reports an unreadable theme record', async () => {
+  const services = createFakeServices();
+  await services.storage.setItem('settings', '{');
+  await renderApp({services});
+
+  await pressButton('Settings');
+
+  expect(screen.getByText('Your settings can’t be read')).toBeOnTheScreen();
+});
 
 describe('for a signed-in user', () => {
   let services;

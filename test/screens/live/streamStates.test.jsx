@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {DOUBLE_TAP_TIMEOUT_MS} from '../../../src/hooks/useStreamAction';
 import {buildEndpoint, buildProfile, buildVideoConfig} from '../../fakes/builders';
 import {createFakeEngine} from '../../fakes/createFakeEngine';
 import {advanceTime} from '../../renderApp';
@@ -54,8 +55,27 @@ describe('going live', () => {
     expect(screen.getByText('192.0.2.20:9000')).toBeVisible();
   });
 
+  test('a double tap on Go Live does not stop the stream', async () => {
+    await goLive();
+
+    await pressButton('Stop');
+
+    expect(getStateChip('Live')).toBeVisible();
+  });
+
+  test('a double tap on Stop does not restart the stream', async () => {
+    await goLive();
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+
+    await pressButton('Stop');
+    await pressButton('Go Live');
+
+    expect(getStateChip('Idle')).toBeVisible();
+  });
+
   test('Stop returns to Idle', async () => {
     await goLive();
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 
     await pressButton('Stop');
 
@@ -76,6 +96,7 @@ describe('statistics', () => {
     const {engine, CameraView, PlayerView} = await goLive({
       profile: buildProfile({mode: 'duplex'}),
     });
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
     const countVideoRenders = () => CameraView.mock.calls.length + PlayerView.mock.calls.length;
     // Each render of a button gives its host element a new props object.
     const getButtonProps = () => screen.getAllByRole('button').map(button => button.props);

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildEndpoint, buildProfile} from '../../fakes/builders';
+import {GUEST_USER} from '../../fakes/createFakeBackend';
 import {createFakeLinks} from '../../fakes/createFakeServices';
 import {renderApp} from '../../renderApp';
 import {fillField, goLive, pressButton, pressSheetButton, scanQrCode} from '../../userActions';
@@ -154,6 +155,17 @@ describe('an invite link', () => {
 
     await runAction(() => services.links.openUrl(INVITE_URL));
 
+    expect(getCodeField()).toHaveDisplayValue('K7M4QX');
+  });
+
+  test('stays open when the server has deleted the returning guest', async () => {
+    const {services, runAction} = createStudio({links: createFakeLinks(INVITE_URL)});
+    const createApiClient = jest.spyOn(services, 'createApiClient');
+    await renderApp({services, user: GUEST_USER});
+
+    await runAction(createApiClient.mock.lastCall[0].onUnauthorized);
+
+    expect(screen.queryByRole('button', {name: 'Settings'})).toBeNull();
     expect(getCodeField()).toHaveDisplayValue('K7M4QX');
   });
 
