@@ -29,7 +29,6 @@ export const SwitchRow = ({label, description, value, onChange, disabled}) => {
           value={value}
           trackColor={{false: colors.track, true: colors.accent}}
           thumbColor={colors.onFill}
-          activeThumbColor={colors.onFill}
         />
       </View>
     </Touchable>

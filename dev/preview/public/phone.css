@@ -119,3 +119,8 @@ body::after {
     content: '';
   }
 }
+
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']) {
+  background: #fff !important;
+}
