@@ -78,7 +78,11 @@ export function createLinkMonitor() {
 
   return {
     update(stats, timeMs) {
-      const ackedByteCount = stats.sentByteCount - stats.sendBufferByteCount;
+      // The difference dips while a frame is in the send buffer and not yet counted as sent.
+      const ackedByteCount = Math.max(
+        stats.sentByteCount - stats.sendBufferByteCount,
+        previous?.ackedByteCount ?? 0,
+      );
       const sample = {...stats, ackedByteCount, timeMs};
       previous ??= sample;
       history.addSample(sample);

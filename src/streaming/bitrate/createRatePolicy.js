@@ -1,7 +1,7 @@
-export const MIN_BITRATE_KBPS = 150;
+export const MIN_BITRATE_KBPS = 100;
 
 /** Leaves room for packet headers and retransmissions, and lets a keyframe's queue drain. */
-const CAPACITY_SHARE = 0.78;
+const CAPACITY_SHARE = 0.76;
 
 /** Covers the default keyframe interval, after which the next keyframe measures the link again. */
 const CAPACITY_LIFETIME_MS = 2500;
@@ -10,15 +10,12 @@ const CAPACITY_LIFETIME_MS = 2500;
 const CONGESTED_DRAIN_MS = 170;
 const CONGESTED_BACKLOG_LIMIT_MS = 180;
 
-/** One measurement is noisy, so without congestion the target only moves part of the way to it. */
-const MEASUREMENT_WEIGHT = 0.4;
-
 const BACKOFF_RATIO = 0.75;
 const BACKOFF_INTERVAL_MS = 1000;
 
 // The climb slows toward the ceiling, since a fall in capacity costs more frames at a higher rate.
 const CLIMB_ASYMPTOTE_RATIO = 1.2;
-const CLIMB_TIME_CONSTANT_MS = 9500;
+const CLIMB_TIME_CONSTANT_MS = 9300;
 const MIN_DOUBLING_MS = 1500;
 
 /**
@@ -52,17 +49,6 @@ export function createRatePolicy({maxBitrateKbps, audioBitrateKbps}) {
     return Math.min(headroomKbps / CLIMB_TIME_CONSTANT_MS, targetKbps / MIN_DOUBLING_MS);
   }
 
-  function getNextTargetKbps(link, elapsedMs) {
-    if (isCongested) {
-      return Math.min(uncongestedKbps, limitKbps);
-    }
-    if (targetKbps > limitKbps) {
-      const weight = link.capacityKbps === null ? 0 : MEASUREMENT_WEIGHT;
-      return targetKbps + (limitKbps - targetKbps) * weight;
-    }
-    return Math.min(targetKbps + getClimbKbpsPerMs() * elapsedMs, limitKbps);
-  }
-
   function getBacklogLimitMs({drainMs, backlogLimitMs}) {
     if (!isCongested) {
       return backlogLimitMs;
@@ -88,12 +74,11 @@ export function createRatePolicy({maxBitrateKbps, audioBitrateKbps}) {
         link.drainMs > CONGESTED_DRAIN_MS ||
         (isCongested && !link.isDrained);
       updateLimit(link, timeMs);
-      const nextTargetKbps = getNextTargetKbps(link, timeMs - updatedAtMs);
-      targetKbps = Math.min(ceilingKbps, Math.max(MIN_BITRATE_KBPS, nextTargetKbps));
-      updatedAtMs = timeMs;
       if (!isCongested) {
-        uncongestedKbps = targetKbps;
+        uncongestedKbps = targetKbps + getClimbKbpsPerMs() * (timeMs - updatedAtMs);
       }
+      targetKbps = Math.max(MIN_BITRATE_KBPS, Math.min(uncongestedKbps, limitKbps, ceilingKbps));
+      updatedAtMs = timeMs;
       return Math.ceil(link.baseRttMs + getBacklogLimitMs(link));
     },
   };

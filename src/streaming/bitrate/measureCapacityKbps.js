@@ -1,10 +1,13 @@
 import {PACKET_HEADER_BYTES, PACKET_PAYLOAD_BYTES, toKbps} from '../units';
 
-const MIN_BACKLOG_MS = 28;
+const MIN_BACKLOG_MS = 20;
 const MIN_BACKLOG_GROWTH_MS = 12;
 const MIN_WINDOW_MS = 55;
 const MAX_WINDOW_MS = 160;
 const MIN_ACK_COUNT = 3;
+
+/** `sendBufferMs` ends at the newest packet instead of now. */
+const BACKLOG_UNDERCOUNT_MS = 17;
 
 const ACK_INTERVAL_MS = 10;
 const PACKET_BITS = (PACKET_PAYLOAD_BYTES + PACKET_HEADER_BYTES) * 8;
@@ -32,5 +35,7 @@ export function measureCapacityKbps({history, sample, previous, backlogMs}) {
     ackCount >= Math.max(MIN_ACK_COUNT, windowMs / maxAckGapMs) &&
     sample.ackedByteCount > previous.ackedByteCount &&
     sample.sendLossPacketCount === start.sendLossPacketCount;
-  return isFlowing ? ackedKbps : null;
+  // Behind a short queue, the link was idle for the first part of the window.
+  const busyRatio = Math.min(1, (backlogMs + BACKLOG_UNDERCOUNT_MS) / windowMs);
+  return isFlowing ? ackedKbps / busyRatio : null;
 }

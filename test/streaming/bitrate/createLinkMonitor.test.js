@@ -39,7 +39,11 @@ test('a steady link is drained, and its capacity is unknown', () => {
 });
 
 test('measures the capacity from ACKs that fall behind, before any loss', () => {
-  expect(monitorPhases({durationMs: 60, ackedKbps: 1500}).capacityKbps).toBe(1500);
+  expect(monitorPhases({durationMs: 80, ackedKbps: 1500}).capacityKbps).toBe(1500);
+});
+
+test('allows for idle time while the queue is shorter than the measurement window', () => {
+  expect(monitorPhases({durationMs: 60, ackedKbps: 1500}).capacityKbps).toBeGreaterThan(1500);
 });
 
 test('ACKs that stop are no measure of capacity', () => {
