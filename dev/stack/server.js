@@ -3,11 +3,14 @@ import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {promisify} from 'node:util';
 
+import serverPackage from '../../server/package.json';
 import {createDatabaseIfMissing} from './database';
 import {LOOPBACK_ADDRESS} from './loopback';
 import {startNodeProcess} from './startNodeProcess';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
+/** What `npm start` passes to Node. Without npm in between, signals reach the server directly. */
+const START_ARGUMENTS = serverPackage.scripts.start.split(' ').slice(1);
 
 /** Creates the database at `databaseUrl` when it is missing, and runs the server's migrations. */
 export async function prepareDatabase(databaseUrl) {
@@ -33,7 +36,7 @@ export function startServer({
   onOutputLine,
 }) {
   return startNodeProcess({
-    args: [path.join(SERVER_DIRECTORY, 'src/index.js')],
+    args: START_ARGUMENTS,
     cwd: SERVER_DIRECTORY,
     env: {
       HOST: host,

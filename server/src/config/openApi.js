@@ -15,9 +15,12 @@ const openApiDocument = readOpenApiDocument();
 const ajv = addFormats(new Ajv({allowUnionTypes: true, keywords: ['components']}));
 ajv.addSchema({components: openApiDocument.components}, 'openapi');
 
+const validatorsByName = {};
+
 /** Returns why `value` does not match the named component schema, or null when it matches. */
 function findSchemaViolation(schemaName, value) {
-  const validate = ajv.getSchema(`openapi#/components/schemas/${schemaName}`);
+  validatorsByName[schemaName] ??= ajv.getSchema(`openapi#/components/schemas/${schemaName}`);
+  const validate = validatorsByName[schemaName];
   return validate(value) ? null : ajv.errorsText(validate.errors, {dataVar: 'payload'});
 }
 
