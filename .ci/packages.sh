@@ -18,7 +18,7 @@ install_debian_packages() {
 
 install_kotlin() {
   if [ ! -x "$KOTLIN_PREFIX/bin/kotlinc" ]; then
-    micromamba create -y -q -p "$KOTLIN_PREFIX" -c conda-forge kotlin=2.3.20 ktlint=1.8.0 openjdk=17 mediamtx
+    micromamba create -y -q -p "$KOTLIN_PREFIX" -c conda-forge kotlin=2.3.20 ktlint=1.8.0 openjdk=17 mediamtx=1.17.1
   fi
   # The conda-forge launchers locate their files through CONDA_PREFIX and JAVA_HOME.
   for tool in java kotlinc ktlint mediamtx; do

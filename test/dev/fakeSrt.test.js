@@ -8,7 +8,7 @@ import {applyModeCommand} from '../../dev/fakeSrt/terminal';
 import {createDemuxer} from '../../dev/mpegts/createDemuxer';
 import {KEY_LENGTHS} from '../../src/profiles/profileOptions';
 import {closeAfterTest} from './support/closeAfterTest';
-import {waitUntil} from './support/waitUntil';
+import {waitUntil} from '../waitUntil';
 
 const PASSPHRASE = 'correct horse battery';
 const PAYLOAD = Buffer.from('media payload');

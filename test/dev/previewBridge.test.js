@@ -11,7 +11,7 @@ import {BRIDGE_PATH, encodeDataMessage} from '../../dev/preview/engine/bridgePro
 import {attachBridge} from '../../dev/preview/server/attachBridge';
 import {LOOPBACK_ADDRESS} from '../../dev/stack/loopback';
 import {closeAfterTest} from './support/closeAfterTest';
-import {waitUntil} from './support/waitUntil';
+import {waitUntil} from '../waitUntil';
 
 const PREVIEW_ORIGIN = 'http://localhost:8090';
 const SOCKET_ID = '33333333-3333-4333-8333-333333333333';

@@ -4,7 +4,7 @@ import {createEndpoints} from './support/endpoints';
 import {startMediaMtx} from './support/peers/mediamtx';
 import {startMonitor} from './support/peers/srtLiveTransmit';
 import {setUpApp} from './support/setUpApp';
-import {waitUntil} from './support/waitUntil';
+import {waitUntil} from '../waitUntil';
 
 describe.each(CORE_NAMES)('%s core', core => {
   const app = setUpApp(core);

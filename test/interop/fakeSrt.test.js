@@ -4,7 +4,7 @@ import {H264_480P15} from './support/clips';
 import {buildLoopbackEndpoint, PASSPHRASE} from './support/endpoints';
 import {ffmpeg} from './support/peers/ffmpeg';
 import {expectPeerToRecord} from './support/recordings';
-import {waitUntil} from './support/waitUntil';
+import {waitUntil} from '../waitUntil';
 
 const READ_TIMEOUT_US = 3_000_000;
 

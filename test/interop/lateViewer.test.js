@@ -3,7 +3,7 @@ import {H264_480P15, KEYFRAME_INTERVAL_SEC} from './support/clips';
 import {createEndpoints} from './support/endpoints';
 import {startRelay} from './support/peers/srtLiveTransmit';
 import {setUpApp} from './support/setUpApp';
-import {waitUntil} from './support/waitUntil';
+import {waitUntil} from '../waitUntil';
 
 describe.each(CORE_NAMES)('%s core', core => {
   const app = setUpApp(core);

@@ -4,7 +4,7 @@ import {ffmpeg} from './support/peers/ffmpeg';
 import {startMonitor} from './support/peers/srtLiveTransmit';
 import {setUpApp} from './support/setUpApp';
 import {startEmulatedLink} from './support/startEmulatedLink';
-import {waitUntil} from './support/waitUntil';
+import {waitUntil} from '../waitUntil';
 
 const OUTAGE = {lossPct: 100};
 const RECOVERY_STATES = ['connecting', 'live', 'reconnecting', 'live'];

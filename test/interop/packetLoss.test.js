@@ -3,7 +3,7 @@ import {H264_480P30} from './support/clips';
 import {startMonitor} from './support/peers/srtLiveTransmit';
 import {setUpApp} from './support/setUpApp';
 import {startEmulatedLink} from './support/startEmulatedLink';
-import {waitUntil} from './support/waitUntil';
+import {waitUntil} from '../waitUntil';
 
 const GOP_INDEXES = [...Array(H264_480P30.video.fps).keys()];
 

@@ -6,7 +6,7 @@ import {startMediaMtx} from './support/peers/mediamtx';
 import {startMonitor} from './support/peers/srtLiveTransmit';
 import {decodeTrack, expectPeerToRecord, getHashes} from './support/recordings';
 import {setUpApp} from './support/setUpApp';
-import {waitUntil} from './support/waitUntil';
+import {waitUntil} from '../waitUntil';
 
 const MAX_GAP_US = 2_000_000;
 

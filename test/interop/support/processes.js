@@ -6,7 +6,7 @@ import path from 'node:path';
 import {ROOT_DIRECTORY} from '../../../scripts/native/tools';
 import {closeAfterTest} from '../../dev/support/closeAfterTest';
 import {isUdpPortBound} from './endpoints';
-import {waitUntil} from './waitUntil';
+import {waitUntil} from '../../waitUntil';
 
 /** Returns a path in a directory that is removed when the test ends. */
 export function createTemporaryPath(fileName) {

@@ -8,7 +8,7 @@ import {closeAfterTest} from '../../dev/support/closeAfterTest';
 import {buildVideoConfig} from '../../fakes/builders';
 import {createTemporaryPath} from './processes';
 import {RECORDING_DURATION_SEC} from './recordings';
-import {waitUntil} from './waitUntil';
+import {waitUntil} from '../../waitUntil';
 
 const network = createStore({isOnline: true, networkId: 'loopback', ipAddress: null});
 

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import {buildLoopbackEndpoint, findFreeUdpPort, LOOPBACK_ADDRESS} from '../endpoints';
 import {createTemporaryPath, startProcess} from '../processes';
-import {waitUntil} from '../waitUntil';
+import {waitUntil} from '../../../waitUntil';
 
 /** By default each of these listens on every interface. */
 const DISABLED_PROTOCOLS = {rtsp: false, rtmp: false, hls: false, webrtc: false};
