@@ -1,11 +1,11 @@
 import {Pressable, StyleSheet} from 'react-native';
 import {opacities} from '../../assets/styles/layout';
 
-/** A Pressable that shows its pressed and disabled states. */
-export const Touchable = ({role = 'button', disabled, style, ...pressableProps}) => (
+/** A Pressable that shows its pressed and disabled states. `isDebouncing` disables it undimmed. */
+export const Touchable = ({role = 'button', disabled, isDebouncing, style, ...pressableProps}) => (
   <Pressable
     role={role}
-    disabled={disabled}
+    disabled={disabled || isDebouncing}
     style={({pressed}) => [pressed && styles.pressed, disabled && styles.disabled, style]}
     {...pressableProps}
   />

@@ -1,28 +1,16 @@
-import {useEffect, useState} from 'react';
+import {useIsDebouncing} from './useIsDebouncing';
 import {useStore} from './useStore';
 
-export const DOUBLE_TAP_TIMEOUT_MS = 500;
-
-/** True for DOUBLE_TAP_TIMEOUT_MS after `value` changes. */
-function useHasRecentChange(value) {
-  const [delayedValue, setDelayedValue] = useState(value);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setDelayedValue(value), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-
-  return delayedValue !== value;
-}
-
 /**
- * Describes Live's main button, which is Go Live in Idle and Stop in every other state. While
- * `isDebouncing`, a press would be the second half of a double tap and undo the first.
+ * Describes Live's main button, which is Go Live in Idle and Stop in every other state. It debounces
+ * when its meaning changes, and when the camera panel moves it under the finger.
  */
-export function useStreamAction({broadcast, actions, isStartBlocked}) {
+export function useStreamAction({broadcast, actions, isStartBlocked, isPanelOpen}) {
   const isIdle = useStore(broadcast.outbound.runStore, run => run.state === 'idle');
   const isReady = useStore(broadcast.store, state => state.isReady);
-  const isDebouncing = useHasRecentChange(isIdle);
+  const hasStateChanged = useIsDebouncing(isIdle);
+  const hasButtonMoved = useIsDebouncing(isPanelOpen);
+  const isDebouncing = hasStateChanged || hasButtonMoved;
   if (!isIdle) {
     return {
       isStart: false,

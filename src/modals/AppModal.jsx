@@ -1,5 +1,6 @@
-import {Keyboard, Platform, StyleSheet, useWindowDimensions} from 'react-native';
+import {Keyboard, Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Modal from 'react-native-modal';
+import {useIsDebouncing} from '../hooks/useIsDebouncing';
 
 const ANIMATION_MS = 220;
 
@@ -9,6 +10,7 @@ const ANIMATION_MS = 220;
  */
 export const AppModal = ({isVisible, onClose, onHidden, children}) => {
   const {width, height} = useWindowDimensions();
+  const isDebouncing = useIsDebouncing(isVisible);
   // On iOS `onModalHide` precedes the native dismissal, during which a presentation is refused.
   const hiddenEventProps = Platform.OS === 'ios' ? {onDismiss: onHidden} : {onModalHide: onHidden};
   return (
@@ -31,6 +33,8 @@ export const AppModal = ({isVisible, onClose, onHidden, children}) => {
       {...hiddenEventProps}
       style={styles.modal}>
       {children}
+      {/* Absorbs the second half of a double tap, which would dismiss or confirm the modal. */}
+      {isDebouncing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Modal>
   );
 };

@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures';
-import {getButton} from './support/locators';
+import {getButton, getTextbox} from './support/locators';
 import {swipeLeft} from './support/swipeLeft';
 
 test('swiping a row and pressing Duplicate adds a copy', async ({
@@ -12,4 +12,13 @@ test('swiping a row and pressing Duplicate adds a copy', async ({
   await getButton(page, 'Duplicate').click();
 
   await expect(getButton(page, `${streamer.name} copy`)).toBeVisible();
+});
+
+test('a double tap that opens a sheet does not dismiss it', async ({openPhone}) => {
+  const page = await openPhone();
+
+  await getButton(page, 'Import a link or QR code').dblclick();
+  await getTextbox(page, 'SRT link').click();
+
+  await expect(getTextbox(page, 'SRT link')).toBeFocused();
 });

@@ -90,6 +90,7 @@ export const CameraPanel = ({broadcast, actions, streamAction, onClose}) => {
             label={streamAction.label}
             icon={streamAction.icon}
             disabled={streamAction.disabled}
+            isDebouncing={streamAction.isDebouncing}
             onPress={toggleStream}
             variant={streamAction.isStart ? 'primary' : 'live'}
             isSmall={isShortWindow}

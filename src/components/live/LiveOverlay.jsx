@@ -37,7 +37,7 @@ export const LiveOverlay = ({
   useHardwareBack(isPanelOpen, closePanel);
 
   const isStartBlocked = Boolean(session?.isWaitingForStudio || session?.endReason);
-  const streamAction = useStreamAction({broadcast, actions, isStartBlocked});
+  const streamAction = useStreamAction({broadcast, actions, isStartBlocked, isPanelOpen});
   const controlProps = {broadcast, actions, streamAction};
   const controls = isPanelOpen ? (
     <CameraPanel {...controlProps} onClose={closePanel} />

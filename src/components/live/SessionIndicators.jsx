@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {darkColors} from '../../../assets/styles/colors';
 import {spacing} from '../../../assets/styles/layout';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useIsDebouncing} from '../../hooks/useIsDebouncing';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {Chip} from '../Chip';
@@ -55,6 +56,7 @@ export const CueBanner = ({text}) => {
 
 /** Takes control from the operator, or gives it back. */
 export const ControlHandover = ({session}) => {
+  const isDebouncing = useIsDebouncing(session.isControlTakenBack);
   if (session.endReason) {
     return null;
   }
@@ -65,6 +67,7 @@ export const ControlHandover = ({session}) => {
         icon="remote"
         variant="overlay"
         isSmall
+        isDebouncing={isDebouncing}
         onPress={session.onGrantControl}
       />
     );
@@ -75,6 +78,7 @@ export const ControlHandover = ({session}) => {
       icon="hand-back-right-outline"
       variant="overlay"
       isSmall
+      isDebouncing={isDebouncing}
       onPress={session.onTakeBack}
     />
   );

@@ -13,9 +13,10 @@ export const StreamButton = ({
 }) => (
   <Touchable
     aria-label={label}
-    disabled={disabled || isDebouncing}
+    disabled={disabled}
+    isDebouncing={isDebouncing}
     onPress={() => onPress()}
-    style={[styles.button, {width: size, height: size}, isDebouncing && styles.opaque]}>
+    style={[styles.button, {width: size, height: size}]}>
     {isStart && <GradientFill />}
     {isStart ? <Icon name={icon} size={26} color="onFill" /> : <View style={styles.stopMark} />}
     <AppText variant="captionBold" allowFontScaling={false}>
@@ -34,7 +35,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: darkColors.overlay,
   },
-  opaque: {opacity: 1},
   ring: {
     position: 'absolute',
     inset: 0,

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {sizes, spacing} from '../../../assets/styles/layout';
+import {useIsDebouncing} from '../../hooks/useIsDebouncing';
 import {isRunActive} from '../../live/runState';
 import {getCommandLabel} from '../../messages/commandMessages';
 import {getNewestCommand} from '../../sessions/host/createCommandSender';
@@ -25,6 +26,7 @@ export const StreamControls = ({remote}) => {
   const {state, commands, sendCommand, disabled} = remote;
   const {micMuted} = state.camera;
   const streamAction = getStreamAction(state, commands.isStreaming);
+  const isDebouncing = useIsDebouncing(streamAction.value);
   const newestCommand = getNewestCommand(commands, FIELDS);
   const visibleCommands = FIELDS.map(field => commands[field]).filter(
     command => command && (command === newestCommand || command.status !== 'applied'),
@@ -66,6 +68,7 @@ export const StreamControls = ({remote}) => {
           label={streamAction.label}
           variant={streamAction.variant}
           disabled={disabled}
+          isDebouncing={isDebouncing}
           onPress={() => sendCommand('isStreaming', streamAction.value)}
           style={styles.button}
         />

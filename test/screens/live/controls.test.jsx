@@ -1,8 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {State} from 'react-native-gesture-handler';
+import {DOUBLE_TAP_TIMEOUT_MS} from '../../../src/hooks/useIsDebouncing';
 import {buildProfile, buildVideoConfig} from '../../fakes/builders';
 import {buildCameraCapabilities, createFakeCamera} from '../../fakes/createFakeCamera';
 import {BASIC_CAMERA} from '../../live/broadcastFixtures';
+import {advanceTime} from '../../renderApp';
 import {chooseSegment, getSlider, pressButton, toggleSwitch} from '../../userActions';
 import {
   getStateChip,
@@ -135,6 +137,7 @@ describe('camera panel', () => {
   test('Go Live closes it and starts the stream', async () => {
     await openProfile();
     await pressButton('Camera');
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 
     await pressButton('Go Live');
 

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {DOUBLE_TAP_TIMEOUT_MS} from '../../../src/hooks/useStreamAction';
+import {DOUBLE_TAP_TIMEOUT_MS} from '../../../src/hooks/useIsDebouncing';
 import {buildEndpoint, buildProfile, buildVideoConfig} from '../../fakes/builders';
 import {createFakeEngine} from '../../fakes/createFakeEngine';
 import {advanceTime} from '../../renderApp';
@@ -71,6 +71,16 @@ describe('going live', () => {
     await pressButton('Go Live');
 
     expect(getStateChip('Idle')).toBeVisible();
+  });
+
+  test('a double tap on Camera does not press the Stop button of its panel', async () => {
+    await goLive();
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+
+    await pressButton('Camera');
+    await pressButton('Stop');
+
+    expect(getStateChip('Live')).toBeVisible();
   });
 
   test('Stop returns to Idle', async () => {

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {DOUBLE_TAP_TIMEOUT_MS} from '../../../src/hooks/useIsDebouncing';
 import {advanceTime, renderApp} from '../../renderApp';
 import {ENCRYPTED_PROFILE} from '../../sessions/headlessPhones';
 import {pressButton, pressSheetButton} from '../../userActions';
@@ -31,9 +32,19 @@ test('the Remote badge follows take-back and giving control back', async () => {
 
   await pressButton('Take back control');
   expect(screen.queryByText('Remote')).toBeNull();
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
   await pressButton('Give control back');
 
   expect(screen.getByText('Remote')).toBeVisible();
+});
+
+test('a double tap on "Take back control" does not give it back', async () => {
+  await renderGuestLive();
+
+  await pressButton('Take back control');
+  await pressButton('Give control back');
+
+  expect(screen.queryByText('Remote')).toBeNull();
 });
 
 test('the Remote badge is cleared while the server is unreachable', async () => {

@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {DOUBLE_TAP_TIMEOUT_MS} from '../../../src/hooks/useIsDebouncing';
 import {createFakeEngine} from '../../fakes/createFakeEngine';
 import {createFakeServices} from '../../fakes/createFakeServices';
 import {advanceTime} from '../../renderApp';
@@ -160,11 +161,22 @@ test('starts, puts on air and stops the guest', async () => {
 test('the operator can cancel a start during its countdown', async () => {
   const {phone} = await renderRemoteControl();
   await pressButton('Start stream');
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 
   await pressButton('Cancel start');
   await advanceTime(3500);
 
   expect(phone.getRunState()).toBe('idle');
+});
+
+test('a double tap on "Start stream" does not cancel the start', async () => {
+  const {phone} = await renderRemoteControl();
+
+  await pressButton('Start stream');
+  await pressButton('Cancel start');
+  await advanceTime(3500);
+
+  expect(phone.getRunState()).toBe('live');
 });
 
 test('a cue leaves the field once the guest shows it', async () => {
