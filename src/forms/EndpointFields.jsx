@@ -43,6 +43,16 @@ export const EndpointFields = ({form, endpointName, title, labelPrefix}) => {
   const hostProps = getTextProps('host', 'Host');
   const portProps = getTextProps('port', 'Port');
 
+  const changeHost = text => {
+    // Typed text has the colon before the slashes, so only a paste adds all of them at once.
+    const isPastedLink = text.includes('://') && !hostProps.value.includes(':');
+    if (isPastedLink) {
+      importLink(text);
+    } else {
+      hostProps.onChangeText(text);
+    }
+  };
+
   return (
     <>
       <SectionHeader title={title}>
@@ -73,6 +83,7 @@ export const EndpointFields = ({form, endpointName, title, labelPrefix}) => {
             inputMode="url"
             hasExternalError
             {...hostProps}
+            onChangeText={changeHost}
           />
           <TextField inputMode="numeric" hasExternalError {...portProps} />
         </FieldRow>

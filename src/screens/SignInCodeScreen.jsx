@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {ResendCodeButton} from '../components/account/ResendCodeButton';
+import {parseSignInCode, SIGN_IN_CODE_LENGTH} from '../account/parseSignInCode';
 import {AppText} from '../components/AppText';
 import {Button} from '../components/Button';
 import {CodeInput} from '../components/CodeInput';
@@ -8,8 +9,6 @@ import {useAsyncAction} from '../hooks/useAsyncAction';
 import {useAuth} from '../hooks/useAuth';
 import {getAccountErrorText} from '../messages/accountMessages';
 
-const CODE_LENGTH = 6;
-
 export const SignInCodeScreen = ({navigation, route}) => {
   const {email} = route.params;
   const {account} = useAuth();
@@ -17,13 +16,13 @@ export const SignInCodeScreen = ({navigation, route}) => {
   const signIn = useAsyncAction(enteredCode => account.signInWithCode(email, enteredCode));
 
   const handleChangeText = text => {
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = parseSignInCode(text, code);
     if (digits === code) {
       return;
     }
     setCode(digits);
     signIn.clearError();
-    if (digits.length === CODE_LENGTH) {
+    if (digits.length === SIGN_IN_CODE_LENGTH) {
       signIn.run(digits);
     }
   };
@@ -40,7 +39,7 @@ export const SignInCodeScreen = ({navigation, route}) => {
       <CodeInput
         label="Sign-in code"
         value={code}
-        length={CODE_LENGTH}
+        length={SIGN_IN_CODE_LENGTH}
         error={signIn.error && getAccountErrorText(signIn.error)}
         autoFocus
         autoComplete="one-time-code"
@@ -50,7 +49,7 @@ export const SignInCodeScreen = ({navigation, route}) => {
       <Button
         label="Sign in"
         variant="primary"
-        disabled={code.length < CODE_LENGTH}
+        disabled={code.length < SIGN_IN_CODE_LENGTH}
         isLoading={signIn.isPending}
         onPress={() => signIn.run(code)}
       />

@@ -68,6 +68,14 @@ describe('on Profiles', () => {
   });
 });
 
+test('a link pasted into Host fills the endpoint', async () => {
+  await pressButton('New profile');
+
+  await fillField('Host', LINK);
+
+  expect(await readEndpointFields()).toEqual(LINK_FIELDS);
+});
+
 describe('in the editor', () => {
   beforeEach(async () => {
     await pressButton('New profile');
