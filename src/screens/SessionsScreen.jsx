@@ -46,6 +46,13 @@ export const SessionsScreen = ({navigation}) => {
     }
   };
 
+  const openCreatedSession = session => {
+    // The user may have dismissed the sheet and gone live during the request.
+    if (navigation.isFocused()) {
+      openSession(session);
+    }
+  };
+
   const actions = (
     <>
       <Button
@@ -103,7 +110,7 @@ export const SessionsScreen = ({navigation}) => {
       <NewSessionSheet
         isVisible={isCreating}
         onClose={() => setIsCreating(false)}
-        onCreated={openSession}
+        onCreated={openCreatedSession}
         onNewProfile={() => navigation.navigate('ProfileEditor', {mode: 'duplex'})}
       />
     </Screen>

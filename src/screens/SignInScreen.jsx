@@ -19,6 +19,13 @@ export const SignInScreen = ({navigation}) => {
   const logoSize = useIsShortWindow() ? 52 : 84;
   const openServerSheet = () => setIsServerSheetVisible(true);
 
+  const openCodeScreen = email => {
+    // The user may have opened Join during the request.
+    if (navigation.isFocused()) {
+      navigation.navigate('SignInCode', {email});
+    }
+  };
+
   return (
     <Screen background={<BrandGlow />}>
       <View style={styles.brand}>
@@ -38,7 +45,7 @@ export const SignInScreen = ({navigation}) => {
         />
       )}
       {serverUrl ? (
-        <EmailForm onCodeSent={email => navigation.navigate('SignInCode', {email})} />
+        <EmailForm onCodeSent={openCodeScreen} />
       ) : (
         <Button label="Choose your server" variant="primary" onPress={openServerSheet} />
       )}

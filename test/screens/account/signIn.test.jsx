@@ -43,6 +43,16 @@ describe('with a default server', () => {
     expect(screen.getByRole('button', {name: 'Sending…'})).toBeDisabled();
   });
 
+  test('slow mail does not open the code screen over Join', async () => {
+    backend.setNextResponse('requestCode', () => new Promise(resolve => setTimeout(resolve, 5000)));
+    await requestCode();
+    await pressButton('Join as guest');
+
+    await advanceTime(5000);
+
+    expect(screen.getByRole('heading', {name: 'Join a session'})).toBeVisible();
+  });
+
   test.each([
     [{code: 'NETWORK_ERROR'}, /No network/],
     [{code: 'RATE_LIMITED', retryAfterSec: 600}, /Try again in 10 minutes/],

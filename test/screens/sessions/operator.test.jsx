@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {buildEndpoint, buildProfile} from '../../fakes/builders';
 import {advanceTime} from '../../renderApp';
 import {ENCRYPTED_PROFILE} from '../../sessions/headlessPhones';
-import {pressButton, pressSheetButton} from '../../userActions';
+import {goLive, pressButton, pressSheetButton} from '../../userActions';
 import {createStudio, GUEST_NAME, renderSession, renderSessionsTab} from './renderSessions';
 
 describe('Sessions', () => {
@@ -45,6 +45,21 @@ describe('Sessions', () => {
     await pressSheetButton('Create session');
 
     expect(screen.getByText(/^No network/)).toBeVisible();
+  });
+
+  test('does not open a slowly created session over Live', async () => {
+    const profile = buildProfile();
+    const studio = await renderSessionsTab({profiles: [profile]});
+    const unblockRequests = studio.server.blockRequests('createSession');
+    await pressButton('New session');
+    await pressSheetButton('Create session');
+    await pressSheetButton('Dismiss');
+    await pressButton('Profiles');
+    await goLive(profile.name);
+
+    await studio.runAction(unblockRequests);
+
+    expect(screen.getByRole('button', {name: 'Stop'})).toBeVisible();
   });
 
   test('lists a session with its guest count', async () => {
