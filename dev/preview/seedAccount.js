@@ -1,12 +1,19 @@
 import {writeAccount} from '../../src/account/accountStorage';
 import {createProfileRepository} from '../../src/profiles/createProfileRepository';
 
+/** Gives each profile its own `createdAt`, which orders the list. */
+const SAVE_INTERVAL_MS = 2;
+
 /** Saves `profiles` for `user`, unless that user already has some. */
 async function seedProfiles(services, user, profiles) {
   const repository = createProfileRepository(services, user.id);
   await repository.load();
-  if (repository.store.getSnapshot().profiles.length === 0) {
-    await Promise.all(profiles.map(profile => repository.saveProfile(profile)));
+  if (repository.store.getSnapshot().profiles.length > 0) {
+    return;
+  }
+  for (const profile of profiles) {
+    await repository.saveProfile(profile);
+    await new Promise(resolve => setTimeout(resolve, SAVE_INTERVAL_MS));
   }
 }
 

@@ -25,17 +25,22 @@ export async function startNodeProcess({args, cwd, env, readyUrl, onOutputLine})
   let recentLines = [];
   let hasExited = false;
 
+  function reportLine(line) {
+    recentLines = [...recentLines, line].slice(-ERROR_OUTPUT_LINE_COUNT);
+    onOutputLine(line);
+  }
+
   process.once('exit', killChild);
-  const exitPromise = once(child, 'close').then(() => {
+  const exitPromise = once(child, 'close').then(([exitCode, signal]) => {
     hasExited = true;
     process.off('exit', killChild);
+    if (!child.killed) {
+      reportLine(`The process exited with ${signal ?? `code ${exitCode}`}.`);
+    }
   });
 
   for (const input of [child.stdout, child.stderr]) {
-    createInterface({input}).on('line', line => {
-      recentLines = [...recentLines, line].slice(-ERROR_OUTPUT_LINE_COUNT);
-      onOutputLine(line);
-    });
+    createInterface({input}).on('line', reportLine);
   }
 
   async function close() {
@@ -47,7 +52,9 @@ export async function startNodeProcess({args, cwd, env, readyUrl, onOutputLine})
   while (!(await isUrlReady(readyUrl))) {
     if (hasExited || Date.now() > deadlineMs) {
       await close();
-      throw new Error(`${args[0]} did not answer at ${readyUrl}:\n${recentLines.join('\n')}`);
+      throw new Error(
+        `node ${args.join(' ')} did not answer at ${readyUrl}:\n${recentLines.join('\n')}`,
+      );
     }
     await setTimeout(READY_POLL_INTERVAL_MS);
   }

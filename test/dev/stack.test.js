@@ -1,11 +1,14 @@
 import {once} from 'node:events';
 import {createServer} from 'node:net';
 
+import getPort from 'get-port';
+
 import {startFakeSrt} from '../../dev/fakeSrt/startFakeSrt';
 import {assertPortsAreFree} from '../../dev/stack/assertPortsAreFree';
 import {createDatabaseIfMissing} from '../../dev/stack/database';
 import {LOOPBACK_ADDRESS} from '../../dev/stack/loopback';
 import {readDevSettings} from '../../dev/stack/readDevSettings';
+import {startNodeProcess} from '../../dev/stack/startNodeProcess';
 import {closeAfterTest} from './support/closeAfterTest';
 
 const LAN_ADDRESSES = ['192.168.1.20'];
@@ -55,4 +58,14 @@ test('a PostgreSQL failure names the address without its password', async () => 
   await expect(createDatabaseIfMissing(`postgres://dana:secret@${address}`)).rejects.toThrow(
     `Cannot use PostgreSQL at postgres://dana@${address}`,
   );
+});
+
+test('startNodeProcess reports the exit code of a process that ends by itself', async () => {
+  const startPromise = startNodeProcess({
+    args: ['--eval', 'process.exit(3)'],
+    readyUrl: `http://${LOOPBACK_ADDRESS}:${await getPort()}`,
+    onOutputLine: () => {},
+  });
+
+  await expect(startPromise).rejects.toThrow('The process exited with code 3.');
 });

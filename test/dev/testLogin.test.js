@@ -28,13 +28,13 @@ async function readStoredModes() {
   const repository = createProfileRepository(services, buildUser().id);
   await repository.load();
   const {profiles} = repository.store.getSnapshot();
-  return profiles.map(({mode}) => mode).sort();
+  return profiles.map(({mode}) => mode);
 }
 
-test('the test login gets a valid profile for each mode', async () => {
+test('the test login gets a valid profile for each mode, Streamer first', async () => {
   await signIn(TEST_LOGIN_EMAIL);
 
-  expect(await readStoredModes()).toEqual(['duplex', 'player', 'streamer']);
+  expect(await readStoredModes()).toEqual(['streamer', 'duplex', 'player']);
 });
 
 test('a second sign-in adds no profiles', async () => {

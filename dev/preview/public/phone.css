@@ -31,6 +31,11 @@ body,
   display: flex;
 }
 
+/* A double tap or a drag selects no text on a phone. */
+body {
+  user-select: none;
+}
+
 /* A phone draws no focus ring around a text field. */
 input,
 textarea {
