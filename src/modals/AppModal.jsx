@@ -27,13 +27,13 @@ export const AppModal = ({isVisible, onClose, onHidden, children}) => {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       onBackButtonPress={onClose}
-      onBackdropPress={onClose}
+      onBackdropPress={() => !isDebouncing && onClose()}
       onAccessibilityEscape={onClose}
       onModalWillShow={Keyboard.dismiss}
       {...hiddenEventProps}
       style={styles.modal}>
       {children}
-      {/* Absorbs the second half of a double tap, which would dismiss or confirm the modal. */}
+      {/* Absorbs the second half of a double tap, which could land on a confirm button. */}
       {isDebouncing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Modal>
   );
