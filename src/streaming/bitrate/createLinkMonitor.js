@@ -1,4 +1,5 @@
 import {createSampleHistory} from './createSampleHistory';
+import {createSlidingMinimum} from './createSlidingMinimum';
 import {measureCapacityKbps} from './measureCapacityKbps';
 
 /** The base RTT follows a route that has become slower after this long. */
@@ -39,6 +40,7 @@ const getRoundTripMs = sample => Math.max(sample.rttMs, sample.sendBufferMs);
  */
 export function createLinkMonitor() {
   const history = createSampleHistory(HISTORY_MS);
+  const updateBaseRttMs = createSlidingMinimum(HISTORY_MS);
   let previous = null;
   let lastLossAtMs = -Infinity;
   let lastBacklogAtMs = -Infinity;
@@ -87,7 +89,7 @@ export function createLinkMonitor() {
       previous ??= sample;
       history.addSample(sample);
 
-      const baseRttMs = history.getMinimum(getRoundTripMs);
+      const baseRttMs = updateBaseRttMs(getRoundTripMs(sample), timeMs);
       const backlogMs = stats.sendBufferMs - baseRttMs;
       const backlogLimitMs = Math.max(stats.sendLatencyMs, MIN_BACKLOG_LIMIT_MS);
       const isLate = backlogMs > backlogLimitMs;

@@ -11,9 +11,18 @@ export function createSampleHistory(durationMs) {
     },
 
     /** Returns the newest sample taken at or before `timeMs`, or else the oldest. */
-    getSampleAt: timeMs => samples.findLast(sample => sample.timeMs <= timeMs) ?? samples[0],
-
-    getMinimum: getValue =>
-      samples.reduce((minimum, sample) => Math.min(minimum, getValue(sample)), Infinity),
+    getSampleAt(timeMs) {
+      let lowIndex = 0;
+      let highIndex = samples.length - 1;
+      while (lowIndex < highIndex) {
+        const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
+        if (samples[middleIndex].timeMs <= timeMs) {
+          lowIndex = middleIndex;
+        } else {
+          highIndex = middleIndex - 1;
+        }
+      }
+      return samples[lowIndex];
+    },
   };
 }
