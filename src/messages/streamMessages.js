@@ -64,6 +64,10 @@ const ERROR_TEXTS = {
     title: 'The server refused',
     message: 'Check the stream ID and passphrase.',
   }),
+  UNPLAYABLE_FEED: () => ({
+    title: 'Nothing to play',
+    message: 'Data is arriving, but no picture. Ask for MPEG-TS with a keyframe every few seconds.',
+  }),
   UNSUPPORTED_CODEC: ({errorDetail}) => ({
     title: `${errorDetail ?? 'This format'} is not supported`,
     message: 'Ask for H.264 or HEVC video with AAC audio.',

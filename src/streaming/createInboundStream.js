@@ -1,3 +1,4 @@
+import {createFirstFrameTimeout} from './createFirstFrameTimeout';
 import {createStateMachine} from './createStateMachine';
 import {createTelemetry} from './createTelemetry';
 import {buildReceiverRecord} from './telemetryRecords';
@@ -5,15 +6,14 @@ import {buildReceiverRecord} from './telemetryRecords';
 /** The engine names a codec with its kind: "MPEG-2 video", "Opus audio". */
 const AUDIO_CODEC_SUFFIX = ' audio';
 
-/** Longer than the keyframe interval of any usual feed. */
-const VIDEO_TIMEOUT_MS = 12000;
-
 /** Receives and plays one SRT feed: the Player, or the return of a Duplex profile. */
 export function createInboundStream({engine, network}) {
-  let videoTimer = null;
-
+  const firstFrameTimeout = createFirstFrameTimeout(handleUnplayableFeed);
   const receiver = engine.createReceiver({
-    onFirstFrame: hasVideo => stateMachine.reportFirstFrame({hasVideo}),
+    onFirstFrame(hasVideo) {
+      firstFrameTimeout.cancel();
+      stateMachine.reportFirstFrame({hasVideo});
+    },
     onUnsupportedCodec: handleUnsupportedCodec,
     onCodecFailure: message => stateMachine.fail('DECODER_FAILED', message),
   });
@@ -26,11 +26,11 @@ export function createInboundStream({engine, network}) {
       idleFields: {hasVideo: false, unsupportedAudioCodec: null},
       getActivityCount: stats => stats.receivedPacketCount,
       setConnection(connection) {
+        firstFrameTimeout.setConnection(connection);
         receiver.setConnection(connection);
         telemetry.setConnection(connection);
       },
       onEnd() {
-        clearTimeout(videoTimer);
         receiver.stop();
         telemetry.stop();
       },
@@ -39,19 +39,19 @@ export function createInboundStream({engine, network}) {
 
   /** The picture is worth showing without sound: ffmpeg's default MPEG-TS audio is not AAC. */
   function handleUnsupportedCodec(codecName) {
-    const {runStore} = stateMachine;
-    const failRun = () => stateMachine.fail('UNSUPPORTED_CODEC', codecName);
     if (!codecName.endsWith(AUDIO_CODEC_SUFFIX)) {
-      failRun();
+      stateMachine.fail('UNSUPPORTED_CODEC', codecName);
     } else if (stateMachine.isRunning()) {
-      clearTimeout(videoTimer);
-      videoTimer = setTimeout(() => {
-        if (!runStore.getSnapshot().hasVideo) {
-          failRun();
-        }
-      }, VIDEO_TIMEOUT_MS);
-      runStore.update({unsupportedAudioCodec: codecName});
+      stateMachine.runStore.update({unsupportedAudioCodec: codecName});
     }
+  }
+
+  function handleUnplayableFeed() {
+    const {unsupportedAudioCodec} = stateMachine.runStore.getSnapshot();
+    stateMachine.fail(
+      unsupportedAudioCodec ? 'UNSUPPORTED_CODEC' : 'UNPLAYABLE_FEED',
+      unsupportedAudioCodec,
+    );
   }
 
   return {

@@ -1,4 +1,5 @@
 import {CodedError} from '../utils/CodedError';
+import {createTaskQueue} from '../utils/createTaskQueue';
 import {createBitrateControl} from './bitrate/createBitrateControl';
 import {createStateMachine} from './createStateMachine';
 import {createTelemetry} from './createTelemetry';
@@ -8,8 +9,9 @@ import {buildSenderRecord} from './telemetryRecords';
 /** Sends the output of `sender` to one SRT endpoint. */
 export function createOutboundStream({engine, network, sender}) {
   let currentRun = null;
-  let lastOperation = Promise.resolve();
 
+  // Encoder operations run one at a time, so a slow one cannot overtake a later Stop or start.
+  const enqueue = createTaskQueue();
   const bitrateControl = createBitrateControl(sender);
   const telemetry = createTelemetry({
     media: sender,
@@ -41,13 +43,6 @@ export function createOutboundStream({engine, network, sender}) {
       },
     },
   });
-
-  /** Encoder operations run one at a time, so a slow one cannot overtake a later Stop or start. */
-  function enqueue(operation) {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
-  }
 
   /** Calls `operation(run)` in turn, unless the run has ended by then. */
   function enqueueForRun(operation) {

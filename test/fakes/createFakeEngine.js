@@ -12,7 +12,7 @@ const DEFAULT_PEER_SETTINGS = {
   /** The peer's own latency. The larger of both sides' applies. */
   latencyMs: 20,
   isPortInUse: false,
-  /** What a receiver gets. Without `codec` it is audio only. */
+  /** What a receiver gets. Without `codec` it is audio only; with `isUnplayable` it has no frame. */
   feed: {codec: 'h264', width: 1280, height: 720, fps: 30, bitrateKbps: 3000},
 };
 

@@ -75,9 +75,19 @@ test('video keeps playing beside unsupported audio', async () => {
   expect(getRun()).toMatchObject({state: 'live', unsupportedAudioCodec: 'MPEG audio'});
 });
 
+test('data that never yields a frame is an error', async () => {
+  const {start, peer, getRun} = createInboundFixture();
+  peer.update({feed: {bitrateKbps: 3000, isUnplayable: true}});
+
+  start();
+  await advanceTime(30000);
+
+  expect(getRun()).toMatchObject({state: 'error', lastError: 'UNPLAYABLE_FEED'});
+});
+
 test('unsupported audio without video is an error', async () => {
   const {startAndConnect, peer, media, getRun} = createInboundFixture();
-  peer.update({feed: {bitrateKbps: 128}});
+  peer.update({feed: {bitrateKbps: 128, isUnplayable: true}});
   await startAndConnect();
 
   media.callbacks.onUnsupportedCodec('MPEG audio');

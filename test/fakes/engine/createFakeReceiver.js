@@ -12,11 +12,11 @@ export function createFakeReceiver(callbacks) {
 
   function decodeFeed() {
     const receivedPacketCount = receiver.connection.getStats()?.receivedPacketCount ?? 0;
-    isPlaying = receivedPacketCount > decodedPacketCount;
+    const {codec, width, height, fps, isUnplayable} = receiver.connection.getPeerSettings().feed;
+    isPlaying = receivedPacketCount > decodedPacketCount && !isUnplayable;
     if (!isPlaying) {
       return;
     }
-    const {codec, width, height, fps} = receiver.connection.getPeerSettings().feed;
     if (codec && !CODECS.includes(codec)) {
       callbacks.onUnsupportedCodec(codec);
       return;
