@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 30000,
   projects: [
     {

@@ -2,8 +2,9 @@ import {View} from 'react-native';
 import Svg, {Line, Path} from 'react-native-svg';
 import {useTheme} from '../hooks/useTheme';
 
-const SAMPLE_COUNT = 60;
-const LAST_INDEX = SAMPLE_COUNT - 1;
+const MAX_SAMPLE_COUNT = 60;
+/** Fewer samples than this fill only part of the width. */
+const MIN_COLUMN_COUNT = 5;
 const VIEW_HEIGHT = 100;
 const BASELINE = 97;
 const PEAK_HEIGHT = 80;
@@ -11,9 +12,10 @@ const PEAK_HEIGHT = 80;
 /** Draws the last 60 one-second samples of `valuesKbps`, with the newest at the right edge. */
 export const BitrateGraph = ({valuesKbps, height = 56, color = 'success', style}) => {
   const {colors} = useTheme();
-  const samples = valuesKbps.slice(-SAMPLE_COUNT);
+  const samples = valuesKbps.slice(-MAX_SAMPLE_COUNT);
   const peakKbps = Math.max(1, ...samples);
-  const firstIndex = SAMPLE_COUNT - samples.length;
+  const columnCount = Math.max(samples.length, MIN_COLUMN_COUNT);
+  const firstIndex = columnCount - samples.length;
   const points = samples.map(
     (kbps, index) => `${firstIndex + index},${BASELINE - (kbps / peakKbps) * PEAK_HEIGHT}`,
   );
@@ -24,11 +26,11 @@ export const BitrateGraph = ({valuesKbps, height = 56, color = 'success', style}
       <Svg
         width="100%"
         height="100%"
-        viewBox={`0 0 ${LAST_INDEX} ${VIEW_HEIGHT}`}
+        viewBox={`0 0 ${columnCount - 1} ${VIEW_HEIGHT}`}
         preserveAspectRatio="none">
         <Line
           x1={0}
-          x2={LAST_INDEX}
+          x2={columnCount - 1}
           y1={BASELINE}
           y2={BASELINE}
           stroke={colors.track}
