@@ -7,7 +7,7 @@ import {advanceTime, renderApp} from '../../renderApp';
 import {CONNECT_MS} from '../../streaming/streamFixtures';
 import {pressButton} from '../../userActions';
 
-export const PORTRAIT = {width: 390, height: 844};
+const PORTRAIT = {width: 390, height: 844};
 export const LANDSCAPE = {width: 844, height: 390};
 
 export const getStateChip = name => screen.getByRole('status', {name});
