@@ -4,17 +4,18 @@ export const WHITE_BALANCE_MODES = ['auto', 'locked', 'manual'];
 export const EXPOSURE_BIAS_RANGE = {min: -2, max: 2};
 export const KELVIN_RANGE = {min: 2500, max: 8000};
 
-export const DEFAULT_CAMERA_STATE = {
-  position: 'back',
+/** The values that a camera session's `configure` restores. */
+export const DEFAULT_CAMERA_CONTROLS = {
   exposureBias: 0,
   focusMode: 'auto',
   focusPoint: null,
   wbMode: 'auto',
   wbKelvin: 5600,
-  micMuted: false,
   zoomFactor: 1,
   isTorchEnabled: false,
 };
+
+export const DEFAULT_CAMERA_STATE = {position: 'back', micMuted: false, ...DEFAULT_CAMERA_CONTROLS};
 
 export function clampToRange(value, {min, max}) {
   return Math.min(Math.max(value, min), max);

@@ -1,4 +1,5 @@
-const EXPOSURE_BIAS_LIMIT_EV = 2;
+import {clampToRange, EXPOSURE_BIAS_RANGE} from '../../live/cameraState';
+
 const MAX_ZOOM_FACTOR = 8;
 const STANDARD_CAPTURE_RATES = [30, 60];
 
@@ -16,8 +17,6 @@ const SENSOR_ROTATION_DEGREES = {
     front: {up: 270, right: 0, down: 90, left: 180},
   },
 };
-
-const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
 /** Converts a point (0-1) in the upright, unmirrored picture to the sensor's coordinates. */
 export function toSensorPoint({x, y}, {platform, position, orientation}) {
@@ -46,8 +45,8 @@ export function getExposureBiasRange(device, exposureStepEv) {
     return null;
   }
   return {
-    min: Math.max(device.minExposureBias * exposureStepEv, -EXPOSURE_BIAS_LIMIT_EV),
-    max: Math.min(device.maxExposureBias * exposureStepEv, EXPOSURE_BIAS_LIMIT_EV),
+    min: Math.max(device.minExposureBias * exposureStepEv, EXPOSURE_BIAS_RANGE.min),
+    max: Math.min(device.maxExposureBias * exposureStepEv, EXPOSURE_BIAS_RANGE.max),
   };
 }
 
@@ -55,15 +54,15 @@ export function getExposureBiasRange(device, exposureStepEv) {
 export function toNativeExposureBias(exposureBiasEv, {platform, device, exposureStepEv}) {
   const stepCount = exposureBiasEv / exposureStepEv;
   const nativeBias = platform === 'android' ? Math.round(stepCount) : stepCount;
-  return clamp(nativeBias, device.minExposureBias, device.maxExposureBias);
+  return clampToRange(nativeBias, {min: device.minExposureBias, max: device.maxExposureBias});
 }
 
 /** Android reports 0 for both limits when it does not know them. */
 export function getZoomRange({minZoom, maxZoom}) {
-  return {min: minZoom || 1, max: clamp(maxZoom, 1, MAX_ZOOM_FACTOR)};
+  return {min: minZoom || 1, max: clampToRange(maxZoom, {min: 1, max: MAX_ZOOM_FACTOR})};
 }
 
 /** The active format's zoom range can be narrower than the device's. */
 export function toNativeZoom(zoomFactor, controller) {
-  return clamp(zoomFactor, controller.minZoom, controller.maxZoom);
+  return clampToRange(zoomFactor, {min: controller.minZoom, max: controller.maxZoom});
 }

@@ -1,18 +1,9 @@
+import {DEFAULT_CAMERA_CONTROLS} from '../../live/cameraState';
 import {FRAME_SIZES} from '../../profiles/profileOptions';
 import {buildConnection} from './buildConnection';
 import {selectCaptureFps} from './cameraMath';
 import {createCameraControls} from './createCameraControls';
 import {waitForCamera} from './waitForCamera';
-
-const NEUTRAL_SETTINGS = {
-  exposureBias: 0,
-  focusMode: 'auto',
-  focusPoint: null,
-  wbMode: 'auto',
-  wbKelvin: 5600,
-  zoomFactor: 1,
-  isTorchEnabled: false,
-};
 
 /** The camera session of docs/services.md. `enqueue` runs async operations one at a time. */
 export function createCameraSession({
@@ -30,7 +21,7 @@ export function createCameraSession({
   let subscriptions = [];
   let encoderOutput = null;
   let controls = null;
-  let settings = NEUTRAL_SETTINGS;
+  let settings = DEFAULT_CAMERA_CONTROLS;
   let orientation = orientationManager.currentOrientation ?? 'up';
   let resolveStart = null;
   let isActive = false;
@@ -101,7 +92,7 @@ export function createCameraSession({
       buildConnection({device: camera.device, previewOutput, encoderOutput, fps: captureFps}),
     ]);
     controls = createCameraControls({visionCamera, tuner, platform, camera, controller});
-    settings = NEUTRAL_SETTINGS;
+    settings = DEFAULT_CAMERA_CONTROLS;
     if (isActive) {
       await startCapture();
     }
