@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {darkColors} from '../../../assets/styles/colors';
+import {getOwnerKey} from '../../../src/utils/ownerKeys';
 import {buildEndpoint, buildProfile} from '../../fakes/builders';
 import {GUEST_USER} from '../../fakes/createFakeBackend';
 import {createFakeServices} from '../../fakes/createFakeServices';
@@ -140,7 +141,10 @@ describe('for a signed-in user', () => {
     await deleteAccount();
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t delete. No network/);
-    expect(await services.storage.getAllKeys()).toEqual(expect.arrayContaining(keysBefore));
+    expect(await services.storage.getAllKeys()).toEqual([
+      ...keysBefore,
+      getOwnerKey(profile.ownerId, 'pendingDeletion'),
+    ]);
   });
 });
 
